@@ -1,0 +1,107 @@
+import { z } from 'zod';
+
+import {
+  amountSchema,
+  balanceLineShape,
+  currencySchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  noteSchema,
+  optionalIdSchema,
+  positiveAmountSchema,
+  recordMetadataShape,
+  referenceSchema,
+} from './fields';
+import { paymentMethodSchema } from './paymentMethods';
+
+export const CASH_MOVEMENT_TYPES = [
+  'opening_float',
+  'cash_added',
+  'bank_deposit',
+  'owner_withdrawal',
+] as const;
+export type CashMovementType = (typeof CASH_MOVEMENT_TYPES)[number];
+
+const transferShape = {
+  balanceId: idSchema,
+  amount: positiveAmountSchema,
+  reference: referenceSchema.default(''),
+  shiftId: optionalIdSchema,
+};
+
+const cashMovementShape = {
+  ...transferShape,
+  type: z.enum(CASH_MOVEMENT_TYPES),
+  receiptPhotoId: optionalIdSchema,
+};
+
+export const cashMovementPayloadSchema = z.strictObject({
+  ...cashMovementShape,
+  currency: currencySchema,
+});
+
+export const cashMovementSchema = z.object({
+  ...balanceLineShape,
+  ...cashMovementShape,
+});
+export type CashMovement = z.infer<typeof cashMovementSchema>;
+
+const shiftShape = {
+  balanceId: idSchema,
+  /** The member responsible for the shift's cash. */
+  userId: idSchema,
+  /** Cash handed in, without the float; null while the shift is open. */
+  cashCounted: amountSchema.nullable(),
+};
+
+export const shiftPayloadSchema = z.strictObject({
+  ...shiftShape,
+  currency: currencySchema,
+});
+
+export const shiftSchema = z.object({
+  ...balanceLineShape,
+  ...shiftShape,
+  openedAt: instantSchema,
+  handedOverAt: instantSchema.nullable(),
+});
+export type Shift = z.infer<typeof shiftSchema>;
+
+const customerShape = {
+  stationId: idSchema,
+  name: nameSchema,
+  note: noteSchema,
+  creditLimit: amountSchema.nullable(),
+  archived: z.boolean(),
+};
+
+export const customerPayloadSchema = z.strictObject({
+  ...customerShape,
+  currency: currencySchema,
+});
+
+export const customerSchema = z.object({
+  ...recordMetadataShape,
+  ...customerShape,
+  /** Credit sales minus payments, open balances included; negative when prepaid. */
+  amountOwed: z.int(),
+});
+export type Customer = z.infer<typeof customerSchema>;
+
+const customerPaymentShape = {
+  ...transferShape,
+  customerId: idSchema,
+  paymentMethod: paymentMethodSchema.exclude(['credit']),
+};
+
+export const customerPaymentPayloadSchema = z.strictObject({
+  ...customerPaymentShape,
+  currency: currencySchema,
+});
+
+export const customerPaymentSchema = z.object({
+  ...balanceLineShape,
+  ...customerPaymentShape,
+});
+export type CustomerPayment = z.infer<typeof customerPaymentSchema>;
