@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type ViewProps,
+} from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: ViewProps['style'];
+}
+
+/** An unstyled button with the pressed and disabled feedback of every control. */
+export function Touchable({
+  style,
+  disabled,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      disabled={disabled}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.64 },
+  disabled: { opacity: 0.48 },
+});
