@@ -69,7 +69,7 @@ export const balanceEventSchema = z.object({
   ...recordMetadataShape,
   stationId: idSchema,
   balanceId: idSchema.nullable(),
-  /** Business date of the balance; null when balanceId is null. */
+  /** Business date of the balance or entry; null for an undated record. */
   date: dateSchema.nullable(),
   type: z.enum(BALANCE_EVENT_TYPES),
   occurredAt: instantSchema,

@@ -42,3 +42,7 @@ export type BalanceLineEntity = (typeof BALANCE_LINE_ENTITIES)[number];
 export type BalanceContentEntity = (typeof BALANCE_CONTENT_ENTITIES)[number];
 export type PushEntity = (typeof PUSH_ENTITIES)[number];
 export type Entity = (typeof ENTITIES)[number];
+
+export function isPushEntity(name: string): name is PushEntity {
+  return PUSH_ENTITIES.some((entity) => entity === name);
+}

@@ -12,8 +12,8 @@ export type RecordFilter =
       fromDate: string;
       toDate: string | null;
     }
-  /** Events of type "late_entry" whose resolvedAt is null. */
-  | { type: 'open_late_entries'; stationIds: string[] };
+  /** Events of type "late_entry" about these records, resolved or not. */
+  | { type: 'late_entries'; targetRecordIds: string[] };
 
 /** Read access to one organisation's records, on PostgreSQL, SQLite or memory. */
 export interface RecordReader {

@@ -1,0 +1,79 @@
+import { calculateTotal } from '../money/amounts';
+import type { CashBreakdown } from '../records/balance';
+import type { CashMovementType } from '../records/cash';
+import type { PaymentMethod } from '../records/paymentMethods';
+
+interface CashEntry {
+  amount: number;
+  shiftId: string | null;
+}
+
+/** The entries of one day that move cash. */
+export interface CashEntries {
+  saleLines: readonly (CashEntry & { paymentMethod: PaymentMethod })[];
+  meterSegments: readonly CashEntry[];
+  fuelPayments: readonly CashEntry[];
+  customerPayments: readonly (CashEntry & { paymentMethod: PaymentMethod })[];
+  cashMovements: readonly (CashEntry & { type: CashMovementType })[];
+  expenses: readonly (CashEntry & { paidFromDrawer: boolean })[];
+}
+
+function isPaidInCash(entry: { paymentMethod: PaymentMethod }): boolean {
+  return entry.paymentMethod === 'cash';
+}
+
+/** Returns the terms of expected cash for the day, or for one shift when shiftId is given. */
+export function calculateCashBreakdown(
+  entries: CashEntries,
+  shiftId?: string,
+): CashBreakdown {
+  function sumEntries(candidates: readonly CashEntry[]): number {
+    return calculateTotal(
+      candidates.filter(
+        (entry) => shiftId === undefined || entry.shiftId === shiftId,
+      ),
+    );
+  }
+
+  function sumMovements(type: CashMovementType): number {
+    return sumEntries(
+      entries.cashMovements.filter((movement) => movement.type === type),
+    );
+  }
+
+  return {
+    // The float stays in the drawer, so no shift hands it in.
+    openingFloat: shiftId === undefined ? sumMovements('opening_float') : 0,
+    cashSales:
+      sumEntries(entries.saleLines.filter(isPaidInCash)) +
+      sumEntries(entries.meterSegments) -
+      sumEntries(entries.fuelPayments),
+    customerPayments: sumEntries(entries.customerPayments.filter(isPaidInCash)),
+    cashAdded: sumMovements('cash_added'),
+    drawerExpenses: sumEntries(
+      entries.expenses.filter((expense) => expense.paidFromDrawer),
+    ),
+    bankDeposits: sumMovements('bank_deposit'),
+    ownerWithdrawals: sumMovements('owner_withdrawal'),
+  };
+}
+
+export function calculateExpectedCash(cash: CashBreakdown): number {
+  return (
+    cash.openingFloat +
+    cash.cashSales +
+    cash.customerPayments +
+    cash.cashAdded -
+    cash.drawerExpenses -
+    cash.bankDeposits -
+    cash.ownerWithdrawals
+  );
+}
+
+/** Positive when cash is missing, like a stock variance. */
+export function calculateCashShortage(
+  cashExpected: number,
+  cashCounted: number,
+): number {
+  return cashExpected - cashCounted;
+}

@@ -1,0 +1,78 @@
+import isEqual from 'fast-deep-equal';
+
+import type { ConflictingEdit } from '../records/balanceEvent';
+import type { RecordByEntity } from '../records/entities';
+import { extractPayload } from '../records/payloads';
+import {
+  getBalanceId,
+  getStationId,
+  type EntityRules,
+  type MergedEntity,
+} from './entityRules';
+import { appendDerivedEvent } from './events';
+import { requireRecord } from './opChecks';
+import type { OpContext } from './opContext';
+
+function isLaterEdit(
+  { op, opTime, sentAt }: OpContext,
+  storedUpdatedAt: string,
+): boolean {
+  // The device's clock was set back after the edit, so its real time is unknown.
+  const isCreatedAfterSending = Date.parse(op.createdAt) > sentAt.getTime();
+  return (
+    !isCreatedAfterSending && Date.parse(opTime) > Date.parse(storedUpdatedAt)
+  );
+}
+
+function getEntryDate(record: RecordByEntity[MergedEntity]): string | null {
+  return 'date' in record ? record.date : null;
+}
+
+/**
+ * Decides between the op's record and a concurrent edit, and logs both values
+ * when they differ. Returns true when the op's record wins.
+ */
+export function resolveConflict<E extends MergedEntity>(
+  rules: EntityRules<E>,
+  record: RecordByEntity[E],
+  storedRecord: RecordByEntity[E],
+  context: OpContext,
+): boolean {
+  const priorityDifference =
+    (rules.getMergePriority?.(record) ?? 0) -
+    (rules.getMergePriority?.(storedRecord) ?? 0);
+  const isWinner =
+    priorityDifference === 0
+      ? isLaterEdit(context, storedRecord.updatedAt)
+      : priorityDifference > 0;
+
+  const station = requireRecord(context, 'station', getStationId(record));
+  function describeEdit(editedRecord: RecordByEntity[E]): ConflictingEdit {
+    return {
+      userId: editedRecord.updatedBy,
+      payload:
+        editedRecord.deletedAt === null
+          ? extractPayload(rules.entity, editedRecord, station.currency)
+          : null,
+    };
+  }
+
+  const winningRecord = isWinner ? record : storedRecord;
+  const losingRecord = isWinner ? storedRecord : record;
+  const conflict = {
+    winner: describeEdit(winningRecord),
+    loser: describeEdit(losingRecord),
+  };
+  if (!isEqual(conflict.winner.payload, conflict.loser.payload)) {
+    appendDerivedEvent(context, 'conflict', {
+      type: 'conflict',
+      stationId: station.id,
+      balanceId: getBalanceId(winningRecord),
+      date: getEntryDate(winningRecord),
+      targetEntity: rules.entity,
+      targetRecordId: record.id,
+      conflict,
+    });
+  }
+  return isWinner;
+}

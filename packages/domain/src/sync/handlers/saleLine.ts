@@ -1,0 +1,26 @@
+import { MAX_AMOUNT } from '../../limits';
+import { calculateLineAmount } from '../../money/amounts';
+import { assertValidPayload } from '../opChecks';
+import { createRecordHandler } from '../recordHandler';
+import {
+  assertCustomerIsOnCredit,
+  resolveLineParents,
+  updateAmountOwed,
+} from './balanceLine';
+
+export const handleSaleLineOp = createRecordHandler({
+  entity: 'saleLine',
+  permission: 'add_entries',
+  isDeletable: true,
+  locksCurrency: () => true,
+  buildFields({ currency: _currency, ...fields }, context) {
+    const amount = calculateLineAmount(fields.quantity, fields.unitPrice);
+    assertValidPayload(
+      amount <= MAX_AMOUNT,
+      `quantity × unitPrice exceeds ${MAX_AMOUNT}`,
+    );
+    assertCustomerIsOnCredit(fields);
+    return { ...fields, ...resolveLineParents(fields, context), amount };
+  },
+  applySideEffects: updateAmountOwed,
+});

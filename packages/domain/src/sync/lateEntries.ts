@@ -1,0 +1,98 @@
+import type { BalanceEvent } from '../records/balanceEvent';
+import type { PushEntity } from '../records/entityNames';
+import { deriveEventId } from '../records/recordIds';
+import { buildEvent, type EventScope } from './events';
+import type { OpContext } from './opContext';
+
+function listLateEntries({ records, op }: OpContext): BalanceEvent[] {
+  return records
+    .listEventsByTarget(op.entity, op.recordId)
+    .filter((event) => event.type === 'late_entry');
+}
+
+/** Returns the unresolved late entry of the op's record. */
+export function findOpenLateEntry(
+  context: OpContext,
+): BalanceEvent | undefined {
+  return listLateEntries(context).find((event) => event.resolvedAt === null);
+}
+
+export function resolveLateEntry(
+  { records, serverTime }: OpContext,
+  event: BalanceEvent,
+): void {
+  records.updateFields('balanceEvent', event.id, {
+    resolvedAt: event.resolvedAt ?? serverTime.toISOString(),
+  });
+}
+
+/** Stores the op as the one open late entry of its record. */
+export function storeLateEntry(
+  context: OpContext,
+  entity: PushEntity,
+  scope: EventScope,
+  lateEntry: NonNullable<BalanceEvent['lateEntry']>,
+): void {
+  const { records, op, opTime, member } = context;
+  const eventId = deriveEventId(op.id, 'late_entry');
+  const isRepeatedOp = listLateEntries(context).some(
+    (event) => event.id === eventId || event.lastOpId === op.id,
+  );
+  if (isRepeatedOp) {
+    return;
+  }
+  const openEvent = findOpenLateEntry(context);
+  if (
+    openEvent?.createdBy === member.userId &&
+    openEvent.balanceId === scope.balanceId
+  ) {
+    const isNewer =
+      op.baseOpId === openEvent.lastOpId || opTime >= openEvent.occurredAt;
+    if (isNewer) {
+      records.updateFields('balanceEvent', openEvent.id, {
+        ...scope,
+        lateEntry,
+        occurredAt: opTime,
+        updatedAt: opTime,
+        lastOpId: op.id,
+      });
+    }
+    return;
+  }
+  // The replaced event stays in the log with its author's values.
+  if (openEvent) {
+    resolveLateEntry(context, openEvent);
+  }
+  records.put(
+    'balanceEvent',
+    buildEvent(context, eventId, {
+      ...scope,
+      type: 'late_entry',
+      targetEntity: entity,
+      targetRecordId: op.recordId,
+      lateEntry,
+      lastOpId: op.id,
+    }),
+  );
+}
+
+/**
+ * Handles the deletion, by its author, of a record that exists only as a late
+ * entry. Returns false for any other op.
+ */
+export function withdrawLateEntry(
+  context: OpContext,
+  entity: PushEntity,
+): boolean {
+  const { op, records, member } = context;
+  if (op.op !== 'delete' || records.get(entity, op.recordId)) {
+    return false;
+  }
+  const ownEvents = listLateEntries(context).filter(
+    (event) => event.createdBy === member.userId,
+  );
+  for (const event of ownEvents) {
+    resolveLateEntry(context, event);
+  }
+  return ownEvents.length > 0;
+}
