@@ -1,12 +1,22 @@
-import { createContext, useCallback, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactNode,
+} from 'react';
 import {
   StyleSheet,
+  TextInput,
   View,
   type HostInstance,
   type ViewProps,
   type ViewInstance,
 } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardEvents,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import type { AsyncHandler } from '../controls/useAsyncHandler';
 import { KeyboardScrollView } from './KeyboardScrollView';
@@ -47,6 +57,16 @@ export function ScrollArea({
       });
     });
   }, []);
+
+  useEffect(() => {
+    if (avoidKeyboard) return undefined;
+    // The ancestor's resize can leave the focused input outside the viewport.
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
+      const input = TextInput.State.currentlyFocusedInput();
+      if (input) scrollToView(input);
+    });
+    return () => subscription.remove();
+  }, [avoidKeyboard, scrollToView]);
 
   return (
     <KeyboardScrollView

@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
+  type ViewInstance,
   type ViewProps,
 } from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: ViewProps['style'];
+  ref?: Ref<ViewInstance>;
 }
 
 /** An unstyled button with the pressed and disabled feedback of every control. */

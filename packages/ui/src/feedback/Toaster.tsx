@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { toast, Toaster as SonnerToaster } from 'sonner-native';
+
+import type { Action } from '../controls/Button';
+import { Icon } from '../primitives/Icon';
+import { createStyles } from '../theme/createStyles';
+import { useTheme } from '../theme/ThemeProvider';
+
+interface ToastOptions {
+  type?: 'success' | 'error' | 'info';
+  description?: string;
+  action?: Pick<Action, 'label' | 'onPress'>;
+}
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 8000;
+
+export function showToast(
+  message: string,
+  { type = 'success', description, action }: ToastOptions = {},
+): void {
+  const toastId = toast[type](message, {
+    description,
+    duration: action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    action: action && {
+      label: action.label,
+      onClick: () => {
+        toast.dismiss(toastId);
+        action.onPress();
+      },
+    },
+  });
+}
+
+/** Mount once, after the navigator. */
+export function Toaster(): ReactNode {
+  const styles = useStyles();
+  const { colorScheme } = useTheme();
+
+  return (
+    <SonnerToaster
+      theme={colorScheme}
+      position="top-center"
+      icons={{
+        success: <Icon name="check-circle-outline" tone="positive" />,
+        error: <Icon name="alert-circle-outline" tone="negative" />,
+        info: <Icon name="information-outline" tone="accent" />,
+      }}
+      toastOptions={{
+        toastContainerStyle: styles.container,
+        style: styles.toast,
+        titleStyle: styles.title,
+        descriptionStyle: styles.description,
+        actionButtonStyle: styles.action,
+        actionButtonTextStyle: styles.actionLabel,
+      }}
+    />
+  );
+}
+
+const useStyles = createStyles(
+  ({ colors, radius, sizes, spacing, typography }) => ({
+    container: { alignSelf: 'center', maxWidth: 440, width: '100%' },
+    toast: {
+      backgroundColor: colors.card,
+      borderColor: colors.divider,
+      borderRadius: radius.card,
+      borderWidth: 1,
+    },
+    title: { ...typography.bodyMedium, color: colors.text },
+    description: { ...typography.small, color: colors.textSecondary },
+    action: {
+      backgroundColor: colors.tint,
+      borderRadius: radius.control,
+      borderWidth: 0,
+      justifyContent: 'center',
+      minHeight: sizes.touchTarget,
+      paddingHorizontal: spacing.lg,
+    },
+    actionLabel: { ...typography.smallStrong, color: colors.accent },
+  }),
+);

@@ -1,0 +1,34 @@
+import { createFormHook, revalidateLogic } from '@tanstack/react-form';
+
+import {
+  DateField,
+  MultiSelectField,
+  NumberField,
+  SegmentedField,
+  SelectField,
+  SwitchField,
+  TextField,
+} from './fields';
+import { fieldContext, formContext } from './formContexts';
+import { SubmitButton } from './SubmitButton';
+
+const formHook = createFormHook({
+  fieldContext,
+  formContext,
+  fieldComponents: {
+    DateField,
+    MultiSelectField,
+    NumberField,
+    SegmentedField,
+    SelectField,
+    SwitchField,
+    TextField,
+  },
+  formComponents: { SubmitButton },
+});
+
+export const { withForm } = formHook;
+
+/** Runs validators.onDynamic on the first submit, then on every change. */
+export const useAppForm: typeof formHook.useAppForm = (options) =>
+  formHook.useAppForm({ validationLogic: revalidateLogic(), ...options });
