@@ -1,0 +1,31 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+
+import type { Dependencies } from './dependencies';
+import type { Route } from './http/defineRoute';
+import { handleError, handleUnknownRoute } from './http/errorHandler';
+import { createRequestLogger } from './http/requestLogger';
+import { apiRoutes } from './routes';
+
+export function createApp(
+  dependencies: Dependencies,
+  routes: Route[] = apiRoutes,
+): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.trustedProxyCount);
+  app.set('etag', false);
+  app.use(createRequestLogger(dependencies.logger), helmet(), compression());
+  app.use((_request, response, next) => {
+    // A copy in a device's HTTP cache would outlive a sign-out or a removal.
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  for (const { method, path, handleRequest } of routes) {
+    app[method](path.replace(/\{(\w+)\}/g, ':$1'), (request, response) =>
+      handleRequest({ ...dependencies, request, response }),
+    );
+  }
+  app.use(handleUnknownRoute, handleError);
+  return app;
+}

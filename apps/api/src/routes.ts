@@ -1,0 +1,4 @@
+import { healthRoutes } from './features/health/health.routes';
+import type { Route } from './http/defineRoute';
+
+export const apiRoutes: Route[] = [...healthRoutes];
