@@ -3,7 +3,11 @@ import { isPushEntity } from '../records/entityNames';
 import { RecordSet } from '../records/recordSet';
 import { getBalanceScope } from './events';
 import { opHandlers } from './handlers/opHandlers';
-import { storeLateEntry, withdrawLateEntry } from './lateEntries';
+import {
+  findLateEntryOfOp,
+  storeLateEntry,
+  withdrawLateEntry,
+} from './lateEntries';
 import { createOpContext, type OpContext, type PushContext } from './opContext';
 import { ClosedBalanceRejection, OpRejection } from './opRejection';
 import type { OpResult, SyncOp } from './protocol';
@@ -31,6 +35,10 @@ function applySyncOp(context: OpContext): OpResult {
     withdrawLateEntry(context, op.entity)
   ) {
     return { opId: op.id, outcome: 'applied' };
+  }
+  // A delayed duplicate must not restore an entry that was dismissed or withdrawn.
+  if (findLateEntryOfOp(context)?.resolvedAt) {
+    return { opId: op.id, outcome: 'rejected', code: 'balance_closed' };
   }
   const { writeCount } = records;
   try {

@@ -17,6 +17,17 @@ export function findOpenLateEntry(
   return listLateEntries(context).find((event) => event.resolvedAt === null);
 }
 
+/** Returns the late entry that an earlier delivery of the same op created or updated. */
+export function findLateEntryOfOp(
+  context: OpContext,
+): BalanceEvent | undefined {
+  const opId = context.op.id;
+  return listLateEntries(context).find(
+    (event) =>
+      event.lastOpId === opId || event.id === deriveEventId(opId, 'late_entry'),
+  );
+}
+
 export function resolveLateEntry(
   { records, serverTime }: OpContext,
   event: BalanceEvent,
@@ -34,11 +45,7 @@ export function storeLateEntry(
   lateEntry: NonNullable<BalanceEvent['lateEntry']>,
 ): void {
   const { records, op, opTime, member } = context;
-  const eventId = deriveEventId(op.id, 'late_entry');
-  const isRepeatedOp = listLateEntries(context).some(
-    (event) => event.id === eventId || event.lastOpId === op.id,
-  );
-  if (isRepeatedOp) {
+  if (findLateEntryOfOp(context)) {
     return;
   }
   const openEvent = findOpenLateEntry(context);
@@ -65,7 +72,7 @@ export function storeLateEntry(
   }
   records.put(
     'balanceEvent',
-    buildEvent(context, eventId, {
+    buildEvent(context, deriveEventId(op.id, 'late_entry'), {
       ...scope,
       type: 'late_entry',
       targetEntity: entity,

@@ -108,7 +108,7 @@ async function loadStationHistory(
   }
 }
 
-/** Loads the standalone expenses that the balances started by ops will adopt. */
+/** Loads the standalone expenses that the balances started or restored by ops will adopt. */
 async function loadAdoptedExpenses(
   loader: RecordLoader,
   startedDates: readonly StationDate[],
@@ -174,7 +174,13 @@ export async function loadSyncState(
   const startedBalances = payloads.filter(
     (payload) => 'businessDate' in payload && !activeBalanceIds.has(payload.id),
   );
-  await loadAdoptedExpenses(loader, collectStationDates(startedBalances));
+  const discardedBalances = storedBalances.filter(
+    (balance) => balance.deletedAt !== null,
+  );
+  await loadAdoptedExpenses(
+    loader,
+    collectStationDates([...startedBalances, ...discardedBalances]),
+  );
 
   const evaluatedIds: Set<unknown> = collectEvaluatedBalanceIds(
     ops,
