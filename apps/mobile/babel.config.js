@@ -1,0 +1,8 @@
+module.exports = (api) => {
+  api.cache(true);
+  return {
+    presets: ['babel-preset-expo'],
+    // Drizzle's migrations import .sql files as strings.
+    plugins: [['inline-import', { extensions: ['.sql'] }]],
+  };
+};

@@ -1,0 +1,25 @@
+import { createDateFormatters } from './dateFormatters';
+
+const english = createDateFormatters('en');
+
+it('capitalises a French date title', () => {
+  expect(createDateFormatters('fr').formatDateTitle('2027-01-09')).toBe(
+    'Samedi 9 janvier',
+  );
+});
+
+it.each([
+  ['2027-01-09', '9 Jan 2027'],
+  ['2027-01-01', '1 – 9 Jan 2027'],
+  ['2026-01-01', '1 Jan 2026 – 9 Jan 2027'],
+])('formats the range from %s as %s', (fromDate, expected) => {
+  expect(english.formatDateRange({ fromDate, toDate: '2027-01-09' })).toBe(
+    expected,
+  );
+});
+
+it('formats an instant in the zone of the station', () => {
+  expect(
+    english.formatDateTime('2026-06-15T23:30:00Z', 'Africa/Casablanca'),
+  ).toBe('16 Jun 2026, 00:30');
+});

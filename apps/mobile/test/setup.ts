@@ -1,0 +1,31 @@
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-localization', () => {
+  const locales = [
+    {
+      languageCode: 'en',
+      languageTag: 'en-GB',
+      digitGroupingSeparator: ',',
+      currencyCode: null,
+      regionCode: null,
+    },
+  ];
+  const calendars = [{ timeZone: 'Africa/Casablanca' }];
+  return {
+    getLocales: () => locales,
+    useLocales: () => locales,
+    getCalendars: () => calendars,
+    useCalendars: () => calendars,
+  };
+});
