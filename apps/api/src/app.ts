@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -8,6 +10,12 @@ import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { createRequestLogger } from './http/requestLogger';
 import { apiRoutes } from './routes';
 
+/** The fastest levels: pull pages are large and repetitive. */
+const COMPRESSION_OPTIONS = {
+  level: 1,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
 export function createApp(
   dependencies: Dependencies,
   routes: Route[] = apiRoutes,
@@ -15,7 +23,11 @@ export function createApp(
   const app = express();
   app.set('trust proxy', dependencies.trustedProxyCount);
   app.set('etag', false);
-  app.use(createRequestLogger(dependencies.logger), helmet(), compression());
+  app.use(
+    createRequestLogger(dependencies.logger),
+    helmet(),
+    compression(COMPRESSION_OPTIONS),
+  );
   app.use((_request, response, next) => {
     // A copy in a device's HTTP cache would outlive a sign-out or a removal.
     response.set('Cache-Control', 'no-store');

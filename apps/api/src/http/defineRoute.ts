@@ -39,8 +39,6 @@ interface RouteContract<Input = unknown, Output = unknown> {
   input: InputSchema<Input>;
   /** Types and documents the JSON response. Without it the status is 204. */
   output?: z.ZodType<Output>;
-  /** Status of the JSON response; 200 by default. */
-  status?: 200 | 201;
   maxBodyByteCount?: number;
   /** Replaces parts of the OpenAPI entry, for bodies that are not JSON. */
   openApi?: Partial<ZodOpenApiOperationObject>;
@@ -86,7 +84,7 @@ function createRequestHandler<Input, Output, Context extends PublicContext>(
     const input = parseInput(definition.input, request);
     const output = await definition.handle(input, context);
     if (definition.output) {
-      response.status(definition.status ?? 200).json(output);
+      response.json(output);
     } else if (!response.headersSent) {
       response.status(204).end();
     }

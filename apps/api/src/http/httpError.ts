@@ -3,12 +3,14 @@ import { z } from 'zod';
 
 const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
+  invalid_cursor: 400,
   invalid_image: 400,
   provider_not_configured: 400,
   unauthorized: 401,
   invalid_identity_token: 401,
   forbidden: 403,
   membership_removed: 403,
+  not_a_member: 403,
   not_found: 404,
   invite_not_found: 404,
   station_not_found: 404,

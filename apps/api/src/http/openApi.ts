@@ -8,15 +8,12 @@ import {
 import type { Route } from './defineRoute';
 import { errorResponseSchema } from './httpError';
 
-function describeSuccess({
-  output,
-  status = 200,
-}: Route): ZodOpenApiResponsesObject {
+function describeSuccess({ output }: Route): ZodOpenApiResponsesObject {
   if (!output) {
     return { 204: { description: 'Success' } };
   }
   return {
-    [status]: {
+    200: {
       description: 'Success',
       content: { 'application/json': { schema: output } },
     },
@@ -29,7 +26,7 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
     operationId: route.operationId,
     summary: route.summary,
     security: route.isPublic ? [] : [{ session: [] }],
-    requestParams: { path: params, query },
+    requestParams: { ...(params && { path: params }), ...(query && { query }) },
     requestBody: body && {
       required: true,
       content: { 'application/json': { schema: body } },

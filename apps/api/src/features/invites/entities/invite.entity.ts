@@ -1,7 +1,10 @@
 import type { Role } from '@forecount/domain';
 import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 
+import { OrganisationForeignKey } from '../../sync/entities/decorators';
+
 @Entity('invites')
+@OrganisationForeignKey()
 export class InviteEntity {
   @PrimaryColumn('uuid')
   organisationId: string;

@@ -1,6 +1,9 @@
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
+import { OrganisationForeignKey } from '../../sync/entities/decorators';
+
 @Entity('receipt_photos')
+@OrganisationForeignKey()
 export class ReceiptPhotoEntity {
   @PrimaryColumn('uuid')
   organisationId: string;

@@ -1,0 +1,42 @@
+import { promisify } from 'node:util';
+
+import { MAX_PHOTO_BYTE_COUNT } from '@forecount/domain';
+import type { Request, Response } from 'express';
+import multer from 'multer';
+
+import { HttpError } from '../../http/httpError';
+
+const parseMultipartBody = promisify(
+  multer({
+    storage: multer.memoryStorage(),
+    limits: { fileSize: MAX_PHOTO_BYTE_COUNT, files: 1, fields: 0 },
+  }).single('file'),
+);
+
+/** Reads the request's body and returns its one part, named "file". */
+export async function readUploadedFile(
+  request: Request,
+  response: Response,
+): Promise<Buffer> {
+  try {
+    await parseMultipartBody(request, response);
+  } catch (error) {
+    if (
+      error instanceof multer.MulterError &&
+      error.code === 'LIMIT_FILE_SIZE'
+    ) {
+      throw new HttpError(
+        'payload_too_large',
+        `file exceeds ${MAX_PHOTO_BYTE_COUNT} bytes`,
+      );
+    }
+    throw new HttpError(
+      'invalid_request',
+      'multipart body is malformed or has a part other than file',
+    );
+  }
+  if (!request.file) {
+    throw new HttpError('invalid_request', 'multipart part file is missing');
+  }
+  return request.file.buffer;
+}
