@@ -1,0 +1,3 @@
+export * from './createApiClient';
+export * from './errors';
+export type * from './types';
