@@ -65,14 +65,6 @@ export class InitialSchema1799530000000 implements MigrationInterface {
             CREATE INDEX "IDX_08583b1882195ae2674f839132" ON "invites" ("email")
         `);
     await queryRunner.query(`
-            CREATE TABLE "member_activity" (
-                "organisation_id" uuid NOT NULL,
-                "user_id" uuid NOT NULL,
-                "last_sync_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "PK_b76766af3181ac717dde8e07cc5" PRIMARY KEY ("organisation_id", "user_id")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "rate_limits" (
                 "key" character varying(255) NOT NULL,
                 "points" integer NOT NULL DEFAULT '0',
@@ -448,7 +440,7 @@ export class InitialSchema1799530000000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE TABLE "organisation" (
+            CREATE TABLE "organisations" (
                 "organisation_id" uuid NOT NULL,
                 "id" uuid NOT NULL,
                 "change_number" bigint NOT NULL,
@@ -460,12 +452,12 @@ export class InitialSchema1799530000000 implements MigrationInterface {
                 "last_op_id" uuid,
                 "name" text NOT NULL,
                 "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "UQ_d722b42e3398259936c7021730a" UNIQUE ("organisation_id"),
-                CONSTRAINT "PK_48c34fc4986b1c177205cd4b0bd" PRIMARY KEY ("organisation_id", "id")
+                CONSTRAINT "UQ_a477202db73d29212f5fb73cb76" UNIQUE ("organisation_id"),
+                CONSTRAINT "PK_1f717466304308ff7dfd91ac61c" PRIMARY KEY ("organisation_id", "id")
             )
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_daec52563abea2a808bbb4671c" ON "organisation" ("organisation_id", "change_number")
+            CREATE INDEX "IDX_137796a0f015abf097255c23e2" ON "organisations" ("organisation_id", "change_number")
         `);
     await queryRunner.query(`
             CREATE TABLE "price_changes" (
@@ -762,15 +754,15 @@ export class InitialSchema1799530000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "invites"
-            ADD CONSTRAINT "FK_86700aa5317ffba38e925f549ce" FOREIGN KEY ("organisation_id") REFERENCES "organisation"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
+            ADD CONSTRAINT "FK_86700aa5317ffba38e925f549ce" FOREIGN KEY ("organisation_id") REFERENCES "organisations"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "photo_attachments"
-            ADD CONSTRAINT "FK_1b170f0e5e28cfbceb8c77be26a" FOREIGN KEY ("organisation_id") REFERENCES "organisation"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
+            ADD CONSTRAINT "FK_1b170f0e5e28cfbceb8c77be26a" FOREIGN KEY ("organisation_id") REFERENCES "organisations"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "receipt_photos"
-            ADD CONSTRAINT "FK_858fd54e0ad9687d6dcf7394af5" FOREIGN KEY ("organisation_id") REFERENCES "organisation"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
+            ADD CONSTRAINT "FK_858fd54e0ad9687d6dcf7394af5" FOREIGN KEY ("organisation_id") REFERENCES "organisations"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "balances"
@@ -786,11 +778,11 @@ export class InitialSchema1799530000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "change_counters"
-            ADD CONSTRAINT "FK_e916662d517a0f43cb729708f16" FOREIGN KEY ("organisation_id") REFERENCES "organisation"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
+            ADD CONSTRAINT "FK_e916662d517a0f43cb729708f16" FOREIGN KEY ("organisation_id") REFERENCES "organisations"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "commits"
-            ADD CONSTRAINT "FK_a87c623fa48286b7bc52e90e7c6" FOREIGN KEY ("organisation_id") REFERENCES "organisation"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
+            ADD CONSTRAINT "FK_a87c623fa48286b7bc52e90e7c6" FOREIGN KEY ("organisation_id") REFERENCES "organisations"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "customers"
@@ -810,11 +802,11 @@ export class InitialSchema1799530000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "member_syncs"
-            ADD CONSTRAINT "FK_b11b723550b129e872229d72167" FOREIGN KEY ("organisation_id") REFERENCES "organisation"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
+            ADD CONSTRAINT "FK_b11b723550b129e872229d72167" FOREIGN KEY ("organisation_id") REFERENCES "organisations"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "memberships"
-            ADD CONSTRAINT "FK_55c59139e9136eb9a76ed30c6dc" FOREIGN KEY ("organisation_id") REFERENCES "organisation"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
+            ADD CONSTRAINT "FK_55c59139e9136eb9a76ed30c6dc" FOREIGN KEY ("organisation_id") REFERENCES "organisations"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "meter_readings"
@@ -826,7 +818,7 @@ export class InitialSchema1799530000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "op_results"
-            ADD CONSTRAINT "FK_eaef3b5384be05e25a6cff357d2" FOREIGN KEY ("organisation_id") REFERENCES "organisation"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
+            ADD CONSTRAINT "FK_eaef3b5384be05e25a6cff357d2" FOREIGN KEY ("organisation_id") REFERENCES "organisations"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "price_changes"
@@ -846,7 +838,7 @@ export class InitialSchema1799530000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "stations"
-            ADD CONSTRAINT "FK_5642aaf2bdde9246b1116731c4d" FOREIGN KEY ("organisation_id") REFERENCES "organisation"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
+            ADD CONSTRAINT "FK_5642aaf2bdde9246b1116731c4d" FOREIGN KEY ("organisation_id") REFERENCES "organisations"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "stock_costs"
@@ -870,7 +862,7 @@ export class InitialSchema1799530000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "user_profiles"
-            ADD CONSTRAINT "FK_d10d4d83598e45ddeda23535d09" FOREIGN KEY ("organisation_id") REFERENCES "organisation"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
+            ADD CONSTRAINT "FK_d10d4d83598e45ddeda23535d09" FOREIGN KEY ("organisation_id") REFERENCES "organisations"("organisation_id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
   }
 
@@ -1056,10 +1048,10 @@ export class InitialSchema1799530000000 implements MigrationInterface {
             DROP TABLE "price_changes"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_daec52563abea2a808bbb4671c"
+            DROP INDEX "public"."IDX_137796a0f015abf097255c23e2"
         `);
     await queryRunner.query(`
-            DROP TABLE "organisation"
+            DROP TABLE "organisations"
         `);
     await queryRunner.query(`
             DROP TABLE "op_results"
@@ -1174,9 +1166,6 @@ export class InitialSchema1799530000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "rate_limits"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "member_activity"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_08583b1882195ae2674f839132"

@@ -3,7 +3,7 @@ import type { EntityManager } from 'typeorm';
 
 import type { UserContext } from '../../http/defineRoute';
 import { HttpError } from '../../http/httpError';
-import { deletedOrganisationEntity } from './entities';
+import { DeletedOrganisationEntity } from './entities/deletedOrganisation.entity';
 
 export type SyncContext = Pick<
   UserContext,
@@ -22,7 +22,7 @@ export async function createAccessError(
 ): Promise<HttpError> {
   const isRemoved =
     status === 'removed' ||
-    (await manager.existsBy(deletedOrganisationEntity, { organisationId }));
+    (await manager.existsBy(DeletedOrganisationEntity, { organisationId }));
   return isRemoved
     ? new HttpError(
         'membership_removed',

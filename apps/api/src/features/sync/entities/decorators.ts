@@ -13,7 +13,7 @@ export function InstantColumn(options: ColumnOptions = {}): PropertyDecorator {
 
 /** Deleting the organisation deletes the rows. */
 export function OrganisationForeignKey(): ClassDecorator {
-  return ForeignKey('organisation', ['organisationId'], ['organisationId'], {
+  return ForeignKey('organisations', ['organisationId'], ['organisationId'], {
     onDelete: 'CASCADE',
   });
 }

@@ -62,8 +62,3 @@ export const syncEntities = [
   MemberSyncEntity,
   OpResultEntity,
 ];
-
-export {
-  DeletedOrganisationEntity as deletedOrganisationEntity,
-  MemberSyncEntity as memberSyncEntity,
-};

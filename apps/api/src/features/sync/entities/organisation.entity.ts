@@ -4,7 +4,7 @@ import { Column, Entity, Unique } from 'typeorm';
 import { InstantColumn } from './decorators';
 import { RecordEntity } from './record.entity';
 
-@Entity('organisation')
+@Entity('organisations')
 @Unique(['organisationId'])
 export class OrganisationEntity extends RecordEntity implements Organisation {
   @Column('text')

@@ -92,7 +92,7 @@ export async function deleteOrganisationData(
 ): Promise<void> {
   await manager.query(
     `WITH deleted AS (
-       DELETE FROM organisation WHERE organisation_id = $1 RETURNING organisation_id
+       DELETE FROM organisations WHERE organisation_id = $1 RETURNING organisation_id
      )
      INSERT INTO deleted_organisations (organisation_id)
      SELECT organisation_id FROM deleted`,

@@ -46,7 +46,7 @@ export async function storeLastSyncTime(
   // The locking SELECT inserts nothing when the organisation is deleted concurrently.
   await manager.query(
     `INSERT INTO member_syncs (organisation_id, user_id, last_synced_at)
-     SELECT organisation_id, $2, $3 FROM organisation
+     SELECT organisation_id, $2, $3 FROM organisations
      WHERE organisation_id = $1 FOR KEY SHARE
      ON CONFLICT (organisation_id, user_id) DO UPDATE SET last_synced_at = $3`,
     [organisationId, userId, syncTime],
