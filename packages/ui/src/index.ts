@@ -15,6 +15,7 @@ export { Banner, type BannerProps } from './feedback/Banner';
 export { Skeleton } from './feedback/Skeleton';
 export { StateMessage, type StateMessageProps } from './feedback/StateMessage';
 export { showToast, Toaster } from './feedback/Toaster';
+export { FieldErrors } from './forms/FieldErrors';
 export { FormSheet } from './forms/FormSheet';
 export { getErrorMessage } from './forms/getErrorMessage';
 export { submitForm } from './forms/submitForm';

@@ -73,7 +73,7 @@ export function Button({
       aria-label={accessibleName ?? label}
       aria-busy={isBusy}
       onPress={runHandler}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, !isLink && styles.box, styles[variant], style]}
     >
       <View
         style={[
@@ -109,12 +109,11 @@ const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   button: {
     borderRadius: radius.control,
     justifyContent: 'center',
-    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.lg + spacing.xs,
     paddingVertical: spacing.sm,
   },
+  box: { maxWidth: '100%', paddingHorizontal: spacing.lg + spacing.xs },
   primary: { backgroundColor: colors.accent },
   secondary: {
     backgroundColor: colors.card,
@@ -126,7 +125,6 @@ const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   // The margin aligns the label with adjacent text and keeps the touch target wide.
   link: {
     marginHorizontal: -spacing.sm,
-    maxWidth: undefined,
     paddingHorizontal: spacing.sm,
   },
   content: {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '../primitives/Text';
+import { TextSlot } from '../primitives/TextSlot';
 import type { Tone } from '../theme/colors';
 import type { TextVariant } from '../theme/tokens';
 
@@ -34,15 +35,21 @@ export function Figure({
     VARIANTS[value.length > MAX_FULL_SIZE_LENGTH ? 'small' : size];
 
   return (
-    <Text variant={variant} tone={tone} testID={testID} tabular>
-      {value}
-      {unit !== undefined && (
-        <Text
-          variant="smallStrong"
-          tone={tone}
-          style={{ letterSpacing: 0, lineHeight: undefined }}
-        >{` ${unit}`}</Text>
-      )}
+    <Text
+      variant={variant}
+      tone={tone}
+      testID={testID}
+      style={{ letterSpacing: 0 }}
+      tabular
+    >
+      {unit ? `${value} ` : value}
+      <TextSlot
+        variant="smallStrong"
+        tone={tone}
+        style={{ lineHeight: undefined }}
+      >
+        {unit}
+      </TextSlot>
     </Text>
   );
 }

@@ -90,5 +90,9 @@ const styles = StyleSheet.create({
   },
   texts: { flexBasis: '55%', flexGrow: 1 },
   actions: { columnGap: spacing.xl, marginVertical: -14, maxWidth: '100%' },
-  dismissButton: { marginRight: -spacing.md, marginVertical: -14 },
+  dismissButton: {
+    alignSelf: 'center',
+    marginRight: -spacing.md,
+    marginVertical: -14,
+  },
 });

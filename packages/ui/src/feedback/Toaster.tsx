@@ -8,7 +8,6 @@ import { useTheme } from '../theme/ThemeProvider';
 
 interface ToastOptions {
   type?: 'success' | 'error' | 'info';
-  description?: string;
   action?: Pick<Action, 'label' | 'onPress'>;
 }
 
@@ -17,10 +16,9 @@ const LONG_DURATION_MS = 8000;
 
 export function showToast(
   message: string,
-  { type = 'success', description, action }: ToastOptions = {},
+  { type = 'success', action }: ToastOptions = {},
 ): void {
   const toastId = toast[type](message, {
-    description,
     duration: action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
     action: action && {
       label: action.label,
@@ -50,7 +48,8 @@ export function Toaster(): ReactNode {
         toastContainerStyle: styles.container,
         style: styles.toast,
         titleStyle: styles.title,
-        descriptionStyle: styles.description,
+        textContainerStyle: styles.content,
+        buttonsStyle: styles.buttons,
         actionButtonStyle: styles.action,
         actionButtonTextStyle: styles.actionLabel,
       }}
@@ -62,13 +61,20 @@ const useStyles = createStyles(
   ({ colors, radius, sizes, spacing, typography }) => ({
     container: { alignSelf: 'center', maxWidth: 440, width: '100%' },
     toast: {
+      paddingVertical: spacing.md,
       backgroundColor: colors.card,
       borderColor: colors.divider,
       borderRadius: radius.card,
       borderWidth: 1,
     },
-    title: { ...typography.bodyMedium, color: colors.text },
-    description: { ...typography.small, color: colors.textSecondary },
+    title: {
+      ...typography.bodyMedium,
+      color: colors.text,
+      flex: 1,
+      fontWeight: 'normal',
+    },
+    content: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+    buttons: { marginBottom: 0, marginTop: 0 },
     action: {
       backgroundColor: colors.tint,
       borderRadius: radius.control,
@@ -77,6 +83,10 @@ const useStyles = createStyles(
       minHeight: sizes.touchTarget,
       paddingHorizontal: spacing.lg,
     },
-    actionLabel: { ...typography.smallStrong, color: colors.accent },
+    actionLabel: {
+      ...typography.smallStrong,
+      color: colors.accent,
+      fontWeight: 'normal',
+    },
   }),
 );

@@ -47,7 +47,11 @@ export function TopBar({
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  compact: { gap: spacing.xs, padding: spacing.xs },
+  compact: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.sm,
+  },
   wide: {
     alignItems: 'center',
     backgroundColor: colors.card,

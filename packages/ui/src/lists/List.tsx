@@ -129,6 +129,7 @@ export function List<Item>({
           paddingBottom: sectionGap,
         }}
         ListFooterComponentStyle={{ gap: sectionGap, paddingTop: sectionGap }}
+        ListEmptyComponentStyle={{ paddingVertical: spacing.xl }}
         {...listProps}
       />
     </View>

@@ -37,9 +37,19 @@ export function ListRow({
   children,
   ...frameProps
 }: ListRowProps): ReactNode {
+  // A name computed from the content would include the icon glyphs.
+  const texts = [title, subtitle, value, trailing, children].filter(Boolean);
+  const isTextOnly = texts.every((text) => typeof text === 'string');
+  const accessibleName =
+    frameProps.onPress && isTextOnly ? texts.join(' ') : undefined;
+
   return (
     <Row gap="md">
-      <RowFrame {...frameProps} style={styles.frame}>
+      <RowFrame
+        aria-label={accessibleName}
+        {...frameProps}
+        style={styles.frame}
+      >
         <Row gap="md" style={styles.content}>
           {icon && (
             <IconTile icon={icon} tone={destructive ? 'negative' : 'accent'} />

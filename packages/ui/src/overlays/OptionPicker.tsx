@@ -30,6 +30,7 @@ export function OptionPicker<Value extends string>({
       {...sheetProps}
       renderOption={(option) => (
         <ListRow
+          aria-label={`${option.label} ${option.description ?? ''}`.trim()}
           title={option.label}
           subtitle={option.description}
           disabled={option.disabled}
