@@ -1,0 +1,11 @@
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. The store never runs two calls at the same time. */
+export interface SqliteConnection {
+  /** Runs one or more statements that have no parameters. */
+  execute(sql: string): Promise<void>;
+  run(sql: string, params: SqlValue[]): Promise<void>;
+  /** Returns each row as an array of its column values. */
+  query(sql: string, params: SqlValue[]): Promise<SqlValue[][]>;
+  close(): Promise<void>;
+}

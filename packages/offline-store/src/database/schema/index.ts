@@ -1,0 +1,7 @@
+export * from './balances';
+export * from './cash';
+export * from './device';
+export * from './fuel';
+export * from './organisation';
+export * from './sales';
+export * from './stock';

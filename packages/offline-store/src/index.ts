@@ -1,0 +1,30 @@
+export type { SqliteConnection, SqlValue } from './database/connection';
+export { NewerDatabaseError, StorageError } from './database/errors';
+export type { OpFailureCode } from './database/schema';
+export { EditRejectedError, StoreWipedError } from './store/errors';
+export {
+  openOfflineStore,
+  type OfflineStore,
+  type OfflineStoreOptions,
+  type SaveOptions,
+} from './store/OfflineStore';
+export type { PhotoFiles } from './store/photoFiles';
+export type { ChangeTopic } from './store/transaction';
+export type { Timers } from './sync/RetryingTask';
+export type { SyncApiClient, SyncFailure } from './sync/syncContext';
+export { SyncEngine, type SyncEngineOptions } from './sync/SyncEngine';
+export type { SyncStatus } from './sync/syncStatus';
+
+export type { Query, QueryContext } from './queries/queryContext';
+export { listFailedOps, type FailedOp } from './queries/listFailedOps';
+export * from './queries/getBalanceDetail';
+export * from './queries/getLocalValue';
+export * from './queries/getOrganisation';
+export * from './queries/getOwnMembership';
+export * from './queries/getRecord';
+export * from './queries/listBalanceOverviews';
+export * from './queries/listOpenBalances';
+export * from './queries/listPriceChanges';
+export * from './queries/listProducts';
+export * from './queries/listStations';
+export * from './queries/listUserProfiles';

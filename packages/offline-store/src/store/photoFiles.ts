@@ -1,0 +1,8 @@
+/** The receipt photos of one user and organisation on this device. */
+export interface PhotoFiles {
+  hasPhoto(photoId: string): Promise<boolean>;
+  /** Returns the multipart file of an upload. */
+  readPhoto(photoId: string): Promise<Blob>;
+  writePhoto(photoId: string, bytes: Uint8Array): Promise<void>;
+  deleteAllPhotos(): Promise<void>;
+}

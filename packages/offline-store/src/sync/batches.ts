@@ -1,0 +1,93 @@
+import { ApiError } from '@forecount/api-client';
+import {
+  MAX_PUSH_BYTE_COUNT,
+  type OpResult,
+  type SyncOp,
+} from '@forecount/domain';
+
+import type { OpFailureCode, QueuedOp } from '../database/schema';
+import type { SyncContext } from './syncContext';
+
+function convertToSyncOp({
+  id,
+  entity,
+  recordId,
+  op,
+  createdAt,
+  baseOpId,
+  payload,
+}: QueuedOp): SyncOp {
+  return { id, entity, recordId, op, createdAt, baseOpId, payload };
+}
+
+/** Splits ops, in order, into batches within maxOpCount and MAX_PUSH_BYTE_COUNT. */
+export function splitIntoBatches(
+  ops: readonly QueuedOp[],
+  maxOpCount: number,
+): QueuedOp[][] {
+  const encoder = new TextEncoder();
+  const batches: QueuedOp[][] = [];
+  let batchByteCount = 0;
+  for (const op of ops) {
+    // The brackets of the one-element array also cover the comma between two ops.
+    const byteCount = encoder.encode(
+      JSON.stringify([convertToSyncOp(op)]),
+    ).length;
+    const batch = batches.at(-1);
+    if (
+      batch &&
+      batch.length < maxOpCount &&
+      batchByteCount + byteCount <= MAX_PUSH_BYTE_COUNT
+    ) {
+      batch.push(op);
+      batchByteCount += byteCount;
+    } else {
+      batches.push([op]);
+      batchByteCount = byteCount;
+    }
+  }
+  return batches;
+}
+
+export async function requestPush(
+  context: SyncContext,
+  batch: readonly QueuedOp[],
+): Promise<OpResult[]> {
+  const { organisationId, clock } = context.store;
+  const { results } = await context.getApiClient().pushOps({
+    organisationId,
+    sentAt: new Date(clock.getDeviceTime()).toISOString(),
+    ops: batch.map(convertToSyncOp),
+  });
+  return results;
+}
+
+export interface BatchHandlers {
+  sendBatch(batch: readonly QueuedOp[]): Promise<void>;
+  /** Called for an op that the server refuses even when it is sent alone. */
+  handleRefusedOp(op: QueuedOp, code: OpFailureCode): Promise<void>;
+}
+
+/** Sends batch, and halves it after a JSON 400 or 413 until the op at fault is alone. */
+export async function sendWithBisection(
+  batch: readonly QueuedOp[],
+  handlers: BatchHandlers,
+): Promise<void> {
+  try {
+    await handlers.sendBatch(batch);
+  } catch (error) {
+    if (!(error instanceof ApiError) || ![400, 413].includes(error.status)) {
+      throw error;
+    }
+    const [firstOp] = batch;
+    if (firstOp && batch.length === 1) {
+      const code =
+        error.status === 413 ? 'payload_too_large' : 'invalid_payload';
+      await handlers.handleRefusedOp(firstOp, code);
+      return;
+    }
+    const middleIndex = Math.ceil(batch.length / 2);
+    await sendWithBisection(batch.slice(0, middleIndex), handlers);
+    await sendWithBisection(batch.slice(middleIndex), handlers);
+  }
+}
