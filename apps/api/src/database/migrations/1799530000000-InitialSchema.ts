@@ -76,14 +76,9 @@ export class InitialSchema1799530000000 implements MigrationInterface {
             CREATE TABLE "photo_attachments" (
                 "organisation_id" uuid NOT NULL,
                 "photo_id" uuid NOT NULL,
-                "user_id" uuid NOT NULL,
                 "record_id" uuid NOT NULL,
-                CONSTRAINT "PK_f9d3ff4e4132d04b632adf851d0" PRIMARY KEY (
-                    "organisation_id",
-                    "photo_id",
-                    "user_id",
-                    "record_id"
-                )
+                "user_id" uuid NOT NULL,
+                CONSTRAINT "PK_6a7ba6f4c115cbf41cdf4be8663" PRIMARY KEY ("organisation_id", "photo_id", "record_id")
             )
         `);
     await queryRunner.query(`

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Organisation } from '@forecount/domain';
+import { organisationSchema, type Organisation } from '@forecount/domain';
 import type { EntityManager } from 'typeorm';
 
 import type { UserContext } from '../../http/defineRoute';
@@ -18,13 +18,14 @@ import {
   runOrganisationTransaction,
 } from '../sync/storage/organisationTransaction';
 
-export function getOrganisation(
+export async function getOrganisation(
   manager: EntityManager,
   organisationId: string,
 ): Promise<Organisation> {
-  return manager.findOneByOrFail(recordEntities.organisation, {
+  const row = await manager.findOneByOrFail(recordEntities.organisation, {
     organisationId,
   });
+  return organisationSchema.parse(row);
 }
 
 export function createOrganisation(

@@ -1,8 +1,8 @@
-import { Entity, PrimaryColumn } from 'typeorm';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 import { OrganisationForeignKey } from '../../sync/entities/decorators';
 
-/** States that userId pushed an op on recordId that names photoId. */
+/** States who first named a photo in a record. */
 @Entity('photo_attachments')
 @OrganisationForeignKey()
 export class PhotoAttachmentEntity {
@@ -14,8 +14,8 @@ export class PhotoAttachmentEntity {
   photoId: string;
 
   @PrimaryColumn('uuid')
-  userId: string;
-
-  @PrimaryColumn('uuid')
   recordId: string;
+
+  @Column('uuid')
+  userId: string;
 }
