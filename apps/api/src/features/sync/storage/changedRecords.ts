@@ -7,6 +7,7 @@ import {
 } from '@forecount/domain';
 import type { EntityManager } from 'typeorm';
 
+import { recordEntities } from '../entities';
 import { buildSelectSql } from './recordSql';
 
 export interface ChangeRange {
@@ -19,29 +20,47 @@ export interface ChangeRange {
   stationIds: string[] | null;
 }
 
-function buildRangeSubquery(manager: EntityManager, entity: Entity): string {
-  const conditions = ['change_number > $2', 'change_number <= $3'];
-  if ('stationId' in recordSchemas[entity].shape) {
-    conditions.push('($4::uuid[] IS NULL OR station_id = ANY($4))');
-  }
-  return `(${buildSelectSql(manager, entity, conditions.join(' AND '))}) AS "${entity}"`;
+const RANGE_CONDITION = 'change_number > $2 AND change_number <= $3';
+
+/** Probes every table in one statement, because most ranges touch few of them. */
+async function findChangedEntities(
+  manager: EntityManager,
+  rangeParameters: unknown[],
+): Promise<Entity[]> {
+  // With EXISTS the planner can choose a table scan; min() reads one index entry.
+  const probes = ENTITIES.map((entity) => {
+    const { tableName } = manager.dataSource.getMetadata(
+      recordEntities[entity],
+    );
+    return `(
+      SELECT min(change_number) FROM ${tableName}
+      WHERE organisation_id = $1 AND ${RANGE_CONDITION}
+    ) AS "${entity}"`;
+  });
+  const [firstChangeNumbers] = await manager.query<
+    [Record<Entity, number | null>]
+  >(`SELECT ${probes.join(', ')}`, rangeParameters);
+  return ENTITIES.filter((entity) => firstChangeNumbers[entity] !== null);
 }
 
-/** Reads one index range per table, all in one statement. */
+/** Reads one index range per changed table. manager must hold a snapshot. */
 export async function findChangedRecords(
   manager: EntityManager,
   { organisationId, fromChangeNumber, toChangeNumber, stationIds }: ChangeRange,
 ): Promise<RecordBatch> {
-  const subqueries = ENTITIES.map((entity) =>
-    buildRangeSubquery(manager, entity),
-  );
-  const [row] = await manager.query<[Record<Entity, unknown[] | null>]>(
-    `SELECT ${subqueries.join(', ')}`,
-    [organisationId, fromChangeNumber, toChangeNumber, stationIds],
-  );
-  return Object.fromEntries(
-    Object.entries(row).filter(([, records]) => records !== null),
-  );
+  const rangeParameters = [organisationId, fromChangeNumber, toChangeNumber];
+  const batch: RecordBatch = {};
+  for (const entity of await findChangedEntities(manager, rangeParameters)) {
+    const sql = buildSelectSql(manager, entity, RANGE_CONDITION);
+    batch[entity] =
+      stationIds && 'stationId' in recordSchemas[entity].shape
+        ? await manager.query(`${sql} AND station_id = ANY($4)`, [
+            ...rangeParameters,
+            stationIds,
+          ])
+        : await manager.query(sql, rangeParameters);
+  }
+  return batch;
 }
 
 /** Returns the access fields of the balances that the records in batch belong to. */

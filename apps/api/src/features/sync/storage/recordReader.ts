@@ -42,15 +42,15 @@ export function createRecordReader(
   organisationId: string,
 ): RecordReader {
   return {
-    async findRecords<E extends PushEntity>(
+    findRecords<E extends PushEntity>(
       entity: E,
       filter: RecordFilter,
     ): Promise<RecordByEntity[E][]> {
       const { sql, parameters } = buildCondition(entity, filter);
-      const [row] = await manager.query<
-        [{ records: RecordByEntity[E][] | null }]
-      >(buildSelectSql(manager, entity, sql), [organisationId, ...parameters]);
-      return row.records ?? [];
+      return manager.query(buildSelectSql(manager, entity, sql), [
+        organisationId,
+        ...parameters,
+      ]);
     },
 
     async findPreviousClosedDate(stationId, date): Promise<string | null> {

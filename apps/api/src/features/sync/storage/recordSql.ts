@@ -8,19 +8,14 @@ import { recordEntities } from '../entities';
 type ColumnMetadata = EntityMetadata['columns'][number];
 
 function buildFieldExpression({ databaseName, type }: ColumnMetadata): string {
-  switch (type) {
-    case 'numeric':
-      return `"${databaseName}"::text`;
-    case 'timestamptz':
-      return `to_char("${databaseName}" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-    default:
-      return `"${databaseName}"`;
-  }
+  return type === 'timestamptz'
+    ? `to_char("${databaseName}" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+    : `"${databaseName}"`;
 }
 
 /**
- * Selects the matching rows as one JSON array of domain records, which is null
- * when no row matches. $1 is the organisation id.
+ * Selects rows that are already domain records; $1 is the organisation id.
+ * It is faster than both entity hydration and json_agg.
  */
 export function buildSelectSql(
   manager: EntityManager,
@@ -36,11 +31,8 @@ export function buildSelectSql(
       (column) => `${buildFieldExpression(column)} AS "${column.propertyName}"`,
     );
   return `
-    SELECT json_agg(record) AS records
-    FROM (
-      SELECT ${fields.join(', ')} FROM ${tableName}
-      WHERE organisation_id = $1 AND ${condition}
-    ) AS record`;
+    SELECT ${fields.join(', ')} FROM ${tableName}
+    WHERE organisation_id = $1 AND ${condition}`;
 }
 
 /**
