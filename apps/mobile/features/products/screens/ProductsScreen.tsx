@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { StationGuard } from '@/components/StationGuard';
+
+export function ProductsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StationGuard title={t('navigation.products')}>
+      {(station) => (
+        <ScreenFrame eyebrow={station.name} title={t('navigation.products')} />
+      )}
+    </StationGuard>
+  );
+}

@@ -1,0 +1,17 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useSession } from '@/session/useSession';
+import { WorkspaceProvider } from '@/workspace/WorkspaceProvider';
+
+export function WorkspaceLayout(): ReactNode {
+  const { membership } = useSession();
+  if (!membership) {
+    return null;
+  }
+  return (
+    <WorkspaceProvider organisationId={membership.organisationId}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </WorkspaceProvider>
+  );
+}

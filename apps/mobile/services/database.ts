@@ -1,0 +1,40 @@
+import type { SqliteConnection, SqlValue } from '@forecount/offline-store';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+export interface DatabaseService {
+  openDatabase(fileName: string): Promise<SqliteConnection>;
+  /** The connection must be closed first. */
+  deleteDatabase(fileName: string): Promise<void>;
+}
+
+async function openDatabase(fileName: string): Promise<SqliteConnection> {
+  const database = await openDatabaseAsync(fileName);
+
+  async function query(sql: string, params: SqlValue[]): Promise<SqlValue[][]> {
+    const statement = await database.prepareAsync(sql);
+    try {
+      const result =
+        await statement.executeForRawResultAsync<Record<string, SqlValue>>(
+          params,
+        );
+      return await result.getAllAsync();
+    } finally {
+      // Finalising fails only after the statement did, and would hide that error.
+      await statement.finalizeAsync().catch(() => {});
+    }
+  }
+
+  return {
+    execute: (sql) => database.execAsync(sql),
+    async run(sql, params) {
+      await query(sql, params);
+    },
+    query,
+    close: () => database.closeAsync(),
+  };
+}
+
+export const nativeDatabase: DatabaseService = {
+  openDatabase,
+  deleteDatabase: deleteDatabaseAsync,
+};

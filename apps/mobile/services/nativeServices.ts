@@ -1,0 +1,30 @@
+import { nativeDatabase } from './database';
+import { NativeDatePicker } from './DatePicker';
+import type { DeviceServices } from './deviceServices';
+import { nativeFilePicker } from './filePicker';
+import { nativeHaptics } from './haptics';
+import { nativeNetwork } from './network';
+import { openNativePhotoFiles } from './photoFiles';
+import { nativePrinting } from './printing';
+import { nativeSecureStorage } from './secureStorage';
+import { nativeSharing } from './sharing';
+import { NativeSignInButtons } from './SignInButtons';
+import { setNativeAppearance } from './systemAppearance';
+
+export function createNativeServices(apiBaseUrl: string): DeviceServices {
+  return {
+    apiBaseUrl,
+    fetch,
+    database: nativeDatabase,
+    filePicker: nativeFilePicker,
+    haptics: nativeHaptics,
+    network: nativeNetwork,
+    openPhotoFiles: openNativePhotoFiles,
+    printing: nativePrinting,
+    secureStorage: nativeSecureStorage,
+    setSystemAppearance: setNativeAppearance,
+    sharing: nativeSharing,
+    DatePicker: NativeDatePicker,
+    SignInButtons: NativeSignInButtons,
+  };
+}

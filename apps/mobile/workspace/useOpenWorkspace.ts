@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/services/ServicesContext';
+import { useSession, useSessionManager } from '@/session/useSession';
+
+import { openWorkspace, type Workspace } from './openWorkspace';
+
+interface WorkspaceState {
+  workspace?: Workspace;
+  error?: unknown;
+}
+
+// Opening waits for this, so a database file never has two connections.
+let pendingCloses: Promise<unknown> = Promise.resolve();
+
+/** Keeps a workspace open and syncing while the calling component is mounted. */
+export function useOpenWorkspace(organisationId: string): WorkspaceState {
+  const services = useServices();
+  const sessionManager = useSessionManager();
+  const { apiClient, user } = useSession();
+  const [state, setState] = useState<WorkspaceState>({});
+
+  useEffect(() => {
+    let isMounted = true;
+    const opening = pendingCloses
+      .then(() =>
+        openWorkspace({
+          services,
+          apiClient,
+          userId: user.id,
+          organisationId,
+          onUnauthorized: () => void sessionManager.expireSession(apiClient),
+          onMembershipRemoved: () =>
+            void sessionManager.recordRemoval(organisationId),
+        }),
+      )
+      .then(
+        (workspace): WorkspaceState => ({ workspace }),
+        (error: unknown): WorkspaceState => ({ error }),
+      );
+    void opening.then((result) => isMounted && setState(result));
+
+    return () => {
+      isMounted = false;
+      setState({});
+      pendingCloses = Promise.allSettled([
+        pendingCloses,
+        opening.then(({ workspace }) => workspace?.close()),
+      ]);
+    };
+  }, [services, sessionManager, apiClient, user.id, organisationId]);
+
+  return state;
+}

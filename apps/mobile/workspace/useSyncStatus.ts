@@ -1,0 +1,23 @@
+import type { SyncStatus } from '@forecount/offline-store';
+import { useSyncExternalStore } from 'react';
+
+import { useWorkspace } from './WorkspaceContext';
+
+/** Renders again on every sync round, so call it in small components. */
+export function useSyncStatus(): SyncStatus {
+  const { engine } = useWorkspace();
+  return useSyncExternalStore(engine.subscribe, engine.getStatus);
+}
+
+export function useIsFirstSyncComplete(): boolean {
+  const { engine } = useWorkspace();
+  return useSyncExternalStore(
+    engine.subscribe,
+    () => engine.getStatus().lastSyncAt !== null,
+  );
+}
+
+export function useSyncNow(): () => Promise<void> {
+  const { engine } = useWorkspace();
+  return () => engine.syncNow();
+}
