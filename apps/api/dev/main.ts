@@ -2,40 +2,16 @@ import cors from 'cors';
 import express from 'express';
 
 import { createApp } from '../src/app';
-import { parseConfig } from '../src/config';
 import { createDataSource, runMigrations } from '../src/database/dataSource';
 import type { Dependencies } from '../src/dependencies';
 import { CURSOR_HEADER } from '../src/features/sync/sync.routes';
 import { createLogger } from '../src/logger';
 import { apiRoutes } from '../src/routes';
 import { runServer } from '../src/server';
-import {
-  describeDatabaseFailure,
-  DEV_DATABASE_URL,
-  ensureDatabaseExists,
-} from './devDatabase';
+import { seedDemoData } from './demoData/seedDemoData';
 import { createIdentityIssuer } from './identityIssuer';
 import { createIdentityTokenRoute } from './identityToken.routes';
-
-function exitWithMessage(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
-
-if (process.env.NODE_ENV === 'production') {
-  exitWithMessage(
-    'The dev server lets anyone sign in, so it refuses NODE_ENV=production. Use "npm run build" and "npm start".',
-  );
-}
-
-const config = parseConfig({
-  ...process.env,
-  DATABASE_URL: process.env.DATABASE_URL || DEV_DATABASE_URL,
-  LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
-});
-await ensureDatabaseExists(config.DATABASE_URL).catch((error: unknown) =>
-  exitWithMessage(describeDatabaseFailure(config.DATABASE_URL, error)),
-);
+import { config } from './preflight';
 
 const getCurrentTime = (): Date => new Date();
 const issuer = await createIdentityIssuer(getCurrentTime);
@@ -48,6 +24,9 @@ const dependencies: Dependencies = {
 };
 await dependencies.dataSource.initialize();
 await runMigrations(dependencies.dataSource);
+if (process.env.SKIP_DEMO_DATA !== 'true') {
+  await seedDemoData(dependencies);
+}
 
 const routes = [...apiRoutes, createIdentityTokenRoute(issuer)];
 // The browser preview is served from another origin.

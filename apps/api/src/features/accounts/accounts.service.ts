@@ -36,10 +36,13 @@ async function listActiveMemberships(
   manager: EntityManager,
   userId: string,
 ): Promise<AccountMembership[]> {
-  const records = await manager.findBy(recordEntities.membership, {
-    userId,
-    status: 'active',
-  });
+  const records: Membership[] = await manager.findBy(
+    recordEntities.membership,
+    {
+      userId,
+      status: 'active',
+    },
+  );
   const memberships: AccountMembership[] = [];
   for (const record of records) {
     const { name } = await getOrganisation(manager, record.organisationId);

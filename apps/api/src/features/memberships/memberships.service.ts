@@ -28,10 +28,13 @@ export async function listMembers(
   organisationId: string,
 ): Promise<Member[]> {
   const member = await requireActiveMembership(manager, organisationId, userId);
-  const memberships = await manager.findBy(recordEntities.membership, {
-    organisationId,
-    status: 'active',
-  });
+  const memberships: Membership[] = await manager.findBy(
+    recordEntities.membership,
+    {
+      organisationId,
+      status: 'active',
+    },
+  );
   const membershipsByUserId = new Map(
     memberships
       .filter((target) => canReadMembership(member, target))
