@@ -1,8 +1,4 @@
 module.exports = (api) => {
   api.cache(true);
-  return {
-    presets: ['babel-preset-expo'],
-    // Drizzle's migrations import .sql files as strings.
-    plugins: [['inline-import', { extensions: ['.sql'] }]],
-  };
+  return { presets: ['babel-preset-expo'] };
 };

@@ -3,7 +3,4 @@ require('promise.withresolvers/auto');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.sourceExts.push('sql');
-
-module.exports = config;
+module.exports = getDefaultConfig(__dirname);

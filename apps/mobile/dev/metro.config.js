@@ -14,7 +14,6 @@ config.watchFolders = [
   path.resolve(__dirname, '..'),
   path.resolve(__dirname, '../../../packages'),
 ];
-config.resolver.sourceExts.push('sql');
 // expo-sqlite runs as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
 
