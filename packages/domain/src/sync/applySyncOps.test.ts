@@ -250,3 +250,12 @@ it('reads as many times for 200 lines as for one', async () => {
 
   expect(await countReads(200)).toBe(await countReads(1));
 });
+
+it('reads no history for a station that does not exist', async () => {
+  const fixture = await StationFixture.create();
+  const findPreviousClosedDate = vi.spyOn(fixture, 'findPreviousClosedDate');
+
+  await fixture.pushEdits([buildExpense(MONDAY, { stationId: createId() })]);
+
+  expect(findPreviousClosedDate).not.toHaveBeenCalled();
+});

@@ -94,6 +94,16 @@ describe('a sale that arrives after the close', () => {
     expect(fixture.listRecords('saleLine')).toEqual([]);
   });
 
+  it('survives another late entry with the same op id', async () => {
+    const { fixture, ops, countOpenEntries } = await createFixture();
+
+    await fixture.pushOps([
+      { ...ops[0]!, recordId: buildSale(TUESDAY).recordId },
+    ]);
+
+    expect(countOpenEntries()).toBe(2);
+  });
+
   it('is withdrawn when its author deletes it', async () => {
     const { fixture, countOpenEntries } = await createFixture();
 

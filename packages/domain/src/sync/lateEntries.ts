@@ -4,6 +4,11 @@ import { deriveEventId } from '../records/recordIds';
 import { buildEvent, type EventScope } from './events';
 import type { OpContext } from './opContext';
 
+/** A rejected op's id is not stored, so it can recur on another record. */
+function deriveLateEntryId({ op }: OpContext): string {
+  return deriveEventId(op.id, `late_entry/${op.entity}/${op.recordId}`);
+}
+
 function listLateEntries({ records, op }: OpContext): BalanceEvent[] {
   return records
     .listEventsByTarget(op.entity, op.recordId)
@@ -24,7 +29,7 @@ export function findLateEntryOfOp(
   const opId = context.op.id;
   return listLateEntries(context).find(
     (event) =>
-      event.lastOpId === opId || event.id === deriveEventId(opId, 'late_entry'),
+      event.lastOpId === opId || event.id === deriveLateEntryId(context),
   );
 }
 
@@ -72,7 +77,7 @@ export function storeLateEntry(
   }
   records.put(
     'balanceEvent',
-    buildEvent(context, deriveEventId(op.id, 'late_entry'), {
+    buildEvent(context, deriveLateEntryId(context), {
       ...scope,
       type: 'late_entry',
       targetEntity: entity,

@@ -41,7 +41,11 @@ function collectIds(
   return [...values].flatMap((value) => idSchema.safeParse(value).data ?? []);
 }
 
-function collectStationDates(sources: readonly FieldValues[]): StationDate[] {
+/** Skips unknown stations, which would otherwise cost reads of their own. */
+function collectStationDates(
+  sources: readonly FieldValues[],
+  stationIds: ReadonlySet<string>,
+): StationDate[] {
   return sources
     .filter(
       (source) => 'stationId' in source && (source.businessDate ?? source.date),
@@ -51,7 +55,9 @@ function collectStationDates(sources: readonly FieldValues[]): StationDate[] {
       const date = dateSchema.safeParse(
         source.businessDate ?? source.date,
       ).data;
-      return stationId && date ? [{ stationId, date }] : [];
+      return stationId && stationIds.has(stationId) && date
+        ? [{ stationId, date }]
+        : [];
     });
 }
 
@@ -159,7 +165,11 @@ export async function loadSyncState(
   }
 
   const sources = [...referrers, ...parents.flat()];
-  await loader.loadByIds('station', collectIds(sources, 'stationId'));
+  const stations = await loader.loadByIds(
+    'station',
+    collectIds(sources, 'stationId'),
+  );
+  const stationIds = new Set(stations.map(({ id }) => id));
   await loader.loadRecords('balanceEvent', {
     type: 'late_entries',
     targetRecordIds: ops.map((op) => op.recordId),
@@ -179,7 +189,7 @@ export async function loadSyncState(
   );
   await loadAdoptedExpenses(
     loader,
-    collectStationDates([...startedBalances, ...discardedBalances]),
+    collectStationDates([...startedBalances, ...discardedBalances], stationIds),
   );
 
   const evaluatedIds: Set<unknown> = collectEvaluatedBalanceIds(
@@ -190,9 +200,10 @@ export async function loadSyncState(
     [...storedBalances, ...startedBalances].filter(({ id }) =>
       evaluatedIds.has(id),
     ),
+    stationIds,
   );
   for (const [stationId, stationDates] of groupItems(
-    collectStationDates(sources),
+    collectStationDates(sources, stationIds),
     (entry) => entry.stationId,
   )) {
     await loadStationHistory(loader, reader, {
