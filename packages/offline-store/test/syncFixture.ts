@@ -105,8 +105,7 @@ export async function createSyncFixture({ pageChangeCount = 5000 } = {}) {
     const apiClient = createApiClient({
       baseUrl: 'https://api.forecount.test',
       getToken: () => token,
-      fetch: (input, init) => {
-        const request = new Request(input, init);
+      fetch: (request) => {
         const { pathname } = new URL(request.url);
         requestPaths.push(pathname);
         const forward = () => server.fetch(request.clone());

@@ -29,6 +29,19 @@ describe('saveEdits', () => {
     ).toMatchObject({ amount: 12113, date: MONDAY });
   });
 
+  it.each(['null', '007', '[1]', `l'eau "bleue" \\ \n⛽😀 ماء`])(
+    'stores the note %j as typed',
+    async (note) => {
+      const expense = buildExpense(MONDAY, { note });
+
+      const { store } = await openStationStore(expense);
+
+      expect(
+        await store.read(getRecord, 'expense', expense.recordId),
+      ).toMatchObject({ note });
+    },
+  );
+
   it('keeps rows and ops after the file is reopened', async () => {
     const directory = mkdtempSync(join(tmpdir(), 'forecount-'));
     onTestFinished(() => rmSync(directory, { recursive: true }));
