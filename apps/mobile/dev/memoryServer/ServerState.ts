@@ -26,16 +26,33 @@ export interface MemberAccess {
   member: Membership;
 }
 
+export interface Upload {
+  request: Request;
+  organisationId: string;
+  userId: string;
+  photoId: string;
+}
+
 export interface MemoryServerOptions {
   getTime?: () => Date;
   /** The number of changes that one pull page covers. */
   pageChangeCount?: number;
+  /** Needed on Hermes, whose Request cannot read a multipart body. */
+  readUploadedFile?: (upload: Upload) => Promise<Blob>;
+}
+
+async function readMultipartFile({ request }: Upload): Promise<Blob> {
+  const form = await request.formData().catch(() => null);
+  const file: unknown = form?.getAll('file')[0];
+  assertRequest(file instanceof Blob, 400, 'invalid_request');
+  return file;
 }
 
 /** What the real server keeps in PostgreSQL. */
 export class ServerState {
   readonly getTime: () => Date;
   readonly pageChangeCount: number;
+  readonly readUploadedFile: (upload: Upload) => Promise<Blob>;
   readonly usersBySubject = new Map<string, User>();
   readonly userIdsByToken = new Map<string, string>();
   readonly identitiesByToken = new Map<string, Identity>();
@@ -47,9 +64,11 @@ export class ServerState {
   constructor({
     getTime = () => new Date(),
     pageChangeCount = 5000,
+    readUploadedFile = readMultipartFile,
   }: MemoryServerOptions = {}) {
     this.getTime = getTime;
     this.pageChangeCount = pageChangeCount;
+    this.readUploadedFile = readUploadedFile;
   }
 
   /** Returns the existing user when subject is known. */
@@ -107,11 +126,7 @@ export class ServerState {
   }
 
   /** Also accepts a removed member, whose unsent work the server keeps. */
-  requireAnyAccess(
-    organisationId: string,
-    userId: string,
-    nonMemberCode: 'forbidden' | 'not_a_member' = 'forbidden',
-  ): MemberAccess {
+  requireAnyAccess(organisationId: string, userId: string): MemberAccess {
     assertRequest(
       !this.deletedOrganisationIds.has(organisationId),
       403,
@@ -120,7 +135,7 @@ export class ServerState {
     const access = this.listAccess(userId).find(
       ({ organisation }) => organisation.id === organisationId,
     );
-    assertRequest(access, 403, nonMemberCode);
+    assertRequest(access, 403, 'not_a_member');
     return access;
   }
 

@@ -20,10 +20,7 @@ const uploadQuerySchema = organisationQuerySchema.extend({
   id: idSchema,
 });
 
-async function readImage(request: Request): Promise<Uint8Array<ArrayBuffer>> {
-  const form = await request.formData().catch(() => null);
-  const file: unknown = form?.getAll('file')[0];
-  assertRequest(file instanceof Blob, 400, 'invalid_request');
+async function readImage(file: Blob): Promise<Uint8Array<ArrayBuffer>> {
   assertRequest(file.size <= MAX_PHOTO_BYTE_COUNT, 413, 'payload_too_large');
   const bytes = new Uint8Array(await file.arrayBuffer());
   const isImage = IMAGE_SIGNATURES.some((signature) =>
@@ -65,7 +62,14 @@ export const receiptRoutes: Routes = {
       404,
       'station_not_found',
     );
-    const bytes = await readImage(request);
+    const bytes = await readImage(
+      await state.readUploadedFile({
+        request,
+        organisationId,
+        userId,
+        photoId: id,
+      }),
+    );
     const photo = organisation.photosById.get(id) ?? {
       stationId,
       bytes,

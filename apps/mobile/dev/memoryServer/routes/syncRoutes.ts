@@ -39,11 +39,7 @@ export const syncRoutes: Routes = {
   'GET /sync/pull': ({ state, query, requireUser }) => {
     const userId = requireUser().id;
     const { organisationId } = organisationQuerySchema.parse(query);
-    const access = state.requireAnyAccess(
-      organisationId,
-      userId,
-      'not_a_member',
-    );
+    const access = state.requireAnyAccess(organisationId, userId);
     return pullChanges(state, access, query.since);
   },
 };
