@@ -22,6 +22,7 @@ import {
   listBalancesByDate,
   type BalanceContent,
 } from './balanceRecords';
+import { loadLaterOpenings } from './laterOpenings';
 import {
   advanceOpeningValues,
   getOpeningValues,
@@ -86,18 +87,16 @@ export async function loadBalanceDetail(
 
   const fromDate =
     (await reader.findPreviousClosedDate(stationId, date)) ?? EARLIEST_DATE;
-  const toDate = closedBalance ? date : null;
+  const range = { stationId, fromDate, toDate: date };
   await loader.loadByStation(['product', 'nozzle'], stationId);
-  await loader.loadByDates(['balance', 'stockReceipt'], {
-    stationId,
-    fromDate,
-    toDate,
-  });
+  await loader.loadByDates(['balance', 'stockReceipt'], range);
   await loader.loadByDates(BALANCE_CONTENT_ENTITIES, {
-    stationId,
+    ...range,
     fromDate: closedBalance ? date : addDays(fromDate, 1),
-    toDate,
   });
+  if (!closedBalance) {
+    await loadLaterOpenings(loader, stationId, date);
+  }
 
   const records = new RecordSet(loader.batch);
   const content = getBalanceContent(records, stationId, date);
