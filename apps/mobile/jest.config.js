@@ -15,6 +15,8 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>', '<rootDir>/../../packages/ui'],
+    // Vitest runs the UI kit's .test.ts files.
+    testMatch: ['**/*.test.tsx', '<rootDir>/**/*.test.ts'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transformIgnorePatterns: [

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { type Href, router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import path from 'node:path';
+import type { ReactElement } from 'react';
 import { Dimensions } from 'react-native';
 
 import { MemoryServer } from '@/dev/memoryServer';
@@ -24,17 +25,25 @@ const IDLE_STEP_COUNT = 3;
 export class TestApp {
   readonly server = new MemoryServer();
   readonly device = new TestDevice(this.server.fetch);
+  /** Routes that only a test has, by path below app/. */
+  readonly extraRoutes: Record<string, () => ReactElement | null> = {};
   private view: Awaited<ReturnType<typeof renderRouter>> | undefined;
 
   async launch(route = '/') {
-    this.view = await renderRouter(path.resolve(__dirname, '../app'), {
-      initialUrl: route,
-      wrapper: ({ children }) => (
-        <ServicesContext value={this.device.services}>
-          {children}
-        </ServicesContext>
-      ),
-    });
+    this.view = await renderRouter(
+      {
+        appDir: path.resolve(__dirname, '../app'),
+        overrides: this.extraRoutes,
+      },
+      {
+        initialUrl: route,
+        wrapper: ({ children }) => (
+          <ServicesContext value={this.device.services}>
+            {children}
+          </ServicesContext>
+        ),
+      },
+    );
     await this.waitUntilIdle();
   }
 

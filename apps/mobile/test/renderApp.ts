@@ -1,5 +1,6 @@
 import type { Entity, RecordEdit, Role } from '@forecount/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { ReactElement } from 'react';
 
 import { requestTestCredential } from '@/dev/TestLoginButtons';
 import { TEST_LOGINS, type TestLoginName } from '@/dev/testLogins';
@@ -44,6 +45,8 @@ export class SeededTestApp extends TestApp {
 interface RenderAppOptions {
   /** Null starts signed out. */
   login?: TestLoginName | null;
+  /** Opens as its own screen in the organisation, to test a component or hook alone. */
+  component?: () => ReactElement | null;
   route?: string;
   window?: WindowName;
   language?: Language;
@@ -59,7 +62,8 @@ interface RenderAppOptions {
 /** Renders the real app, signed in and synced. */
 export async function renderApp({
   login = 'owner',
-  route,
+  component,
+  route = component ? '/test-component' : '/',
   window = 'tablet',
   language = 'en',
   edits = [],
@@ -74,6 +78,9 @@ export async function renderApp({
   updatePreferences({ ...usePreferences.getInitialState(), language });
 
   const app = new SeededTestApp();
+  if (component) {
+    app.extraRoutes['(signed-in)/(workspace)/test-component'] = component;
+  }
   await app.pushEdits(edits);
   for (const role of ['manager', 'clerk'] as const) {
     app.server.addMember(app.organisationId, app.users[role].id, {

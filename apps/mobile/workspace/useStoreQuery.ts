@@ -5,7 +5,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useRoute } from 'expo-router';
 
 import { useWorkspace } from './WorkspaceContext';
 
@@ -29,11 +29,13 @@ export function useStoreQuery<Data>({
   keepsPreviousData = false,
 }: StoreQueryOptions<Data>): UseQueryResult<Data> {
   const { store, queryClient } = useWorkspace();
+  const route = useRoute();
   const isFocused = useIsFocused();
 
   return useQuery(
     {
-      queryKey,
+      // Per screen, so a new screen never starts from a covered one's old result.
+      queryKey: [route.key, ...queryKey],
       queryFn: () => store.read(read),
       meta: { topics },
       enabled: enabled && isFocused,
