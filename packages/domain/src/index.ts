@@ -36,6 +36,7 @@ export * from './records/recordSet';
 export * from './records/sales';
 export * from './records/station';
 export * from './records/stock';
+export * from './stock/cumulativeVariance';
 export * from './stock/stockFigures';
 export * from './sync/applySyncOps';
 export * from './sync/loadSyncState';

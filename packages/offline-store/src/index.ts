@@ -28,3 +28,4 @@ export * from './queries/listPriceChanges';
 export * from './queries/listProducts';
 export * from './queries/listStations';
 export * from './queries/listUserProfiles';
+export * from './queries/reports';

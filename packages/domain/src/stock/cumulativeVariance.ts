@@ -1,0 +1,39 @@
+import Big from 'big.js';
+
+import { PERCENTAGE_DECIMALS } from '../limits';
+import { calculateLineAmount } from '../money/amounts';
+import { normalizeDecimal, sumDecimals } from '../money/decimals';
+
+/** One product's variance over several days. A loss is positive. */
+export interface CumulativeVariance {
+  sold: string;
+  variance: string;
+  /** variance as a percentage of sold; null when nothing was sold. */
+  variancePct: string | null;
+  /** variance at the selling price, in minor units. */
+  varianceValue: number;
+  isFlagged: boolean;
+}
+
+/**
+ * Flags a total variance beyond tolerancePct percent of the quantity sold. The
+ * daily rule compares with the stock held, so a large tank hides a steady loss.
+ */
+export function calculateCumulativeVariance(
+  lines: readonly { sold: string; variance: string }[],
+  unitPrice: string,
+  tolerancePct: string,
+): CumulativeVariance {
+  const sold = sumDecimals(lines.map((line) => line.sold));
+  const variance = sumDecimals(lines.map((line) => line.variance));
+  const scaledVariance = Big(variance).times(100);
+  return {
+    sold,
+    variance,
+    variancePct: Big(sold).gt(0)
+      ? normalizeDecimal(scaledVariance.div(sold).round(PERCENTAGE_DECIMALS))
+      : null,
+    varianceValue: calculateLineAmount(variance, unitPrice),
+    isFlagged: scaledVariance.abs().gt(Big(sold).abs().times(tolerancePct)),
+  };
+}

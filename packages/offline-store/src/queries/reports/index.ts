@@ -1,0 +1,2 @@
+export * from './listCumulativeVariances';
+export { REPORT_TOPICS, type ReportFilter } from './reportFilter';

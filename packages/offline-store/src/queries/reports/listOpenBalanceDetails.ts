@@ -1,0 +1,31 @@
+import { loadBalanceDetail, type BalanceDetail } from '@forecount/domain';
+import { and } from 'drizzle-orm';
+
+import { memoizeReader } from '../../database/recordReader';
+import { balances, isOpenBalance } from '../../database/schema';
+import type { QueryContext } from '../queryContext';
+import { isBalanceInPeriod, type ReportFilter } from './reportFilter';
+
+/** Returns the live figures of the draft and reopened balances that filter includes. */
+export async function listOpenBalanceDetails(
+  context: QueryContext,
+  filter: ReportFilter,
+): Promise<BalanceDetail[]> {
+  if (filter.isClosedOnly) {
+    return [];
+  }
+  const rows = await context.db
+    .select({ stationId: balances.stationId, date: balances.businessDate })
+    .from(balances)
+    .where(and(isBalanceInPeriod(filter), isOpenBalance));
+  // Consecutive drafts read the same ranges.
+  const reader = memoizeReader(context.reader);
+  const details: BalanceDetail[] = [];
+  for (const { stationId, date } of rows) {
+    const detail = await loadBalanceDetail(reader, stationId, date);
+    if (detail) {
+      details.push(detail);
+    }
+  }
+  return details;
+}

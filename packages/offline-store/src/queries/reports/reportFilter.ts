@@ -1,0 +1,46 @@
+import { BALANCE_CONTENT_ENTITIES, type DateRange } from '@forecount/domain';
+import { and, between, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import { balances } from '../../database/schema';
+import type { ChangeTopic } from '../../store/transaction';
+
+export interface ReportFilter extends DateRange {
+  stationIds: readonly string[];
+  /** Leaves out draft and reopened balances. Standalone expenses still count. */
+  isClosedOnly?: boolean;
+}
+
+/** The entities that report queries read. */
+export const REPORT_TOPICS: readonly ChangeTopic[] = [
+  ...BALANCE_CONTENT_ENTITIES,
+  'balance',
+  'nozzle',
+  'priceChange',
+  'product',
+  'station',
+  'stockCost',
+  'stockReceipt',
+];
+
+type DatedColumns = Record<'stationId' | 'date' | 'deletedAt', SQLiteColumn>;
+
+export function isInPeriod(
+  { stationId, date, deletedAt }: DatedColumns,
+  filter: ReportFilter,
+): SQL | undefined {
+  return and(
+    inArray(stationId, filter.stationIds),
+    between(date, filter.fromDate, filter.toDate),
+    isNull(deletedAt),
+  );
+}
+
+export function isBalanceInPeriod(filter: ReportFilter): SQL | undefined {
+  const { stationId, businessDate, deletedAt } = balances;
+  return isInPeriod({ stationId, date: businessDate, deletedAt }, filter);
+}
+
+export function isClosedInPeriod(filter: ReportFilter): SQL | undefined {
+  return and(isBalanceInPeriod(filter), eq(balances.status, 'closed'));
+}
