@@ -4,6 +4,7 @@ export * from './balances/balanceRecords';
 export * from './balances/balanceSummary';
 export * from './balances/openingValues';
 export * from './balances/steps';
+export * from './balances/transitionEdits';
 export * from './cash/expectedCash';
 export * from './cash/shifts';
 export * from './collections';
