@@ -34,12 +34,30 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         backgroundColor: ACCENT_COLOR,
       },
     },
+    locales: {
+      fr: {
+        ios: {
+          NSCameraUsageDescription:
+            'Forecount utilise l’appareil photo pour photographier les justificatifs.',
+          NSPhotoLibraryUsageDescription:
+            'Forecount joint les justificatifs que vous choisissez.',
+        },
+      },
+    },
     plugins: [
       'expo-router',
       'expo-apple-authentication',
       'expo-font',
       'expo-sqlite',
       '@react-native-community/datetimepicker',
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: 'Forecount uses the camera to photograph receipts.',
+          photosPermission: 'Forecount attaches the receipt photos you choose.',
+          microphonePermission: false,
+        },
+      ],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-localization', { supportedLocales: ['en', 'fr'] }],
       [

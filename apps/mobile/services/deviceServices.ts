@@ -6,6 +6,7 @@ import type { FilePickerService } from './filePicker';
 import type { HapticsService } from './haptics';
 import type { NetworkService } from './network';
 import type { OpenPhotoFiles } from './photoFiles';
+import type { PhotoPickerService } from './photoPicker';
 import type { PrintingService } from './printing';
 import type { SecureStorageService } from './secureStorage';
 import type { SharingService } from './sharing';
@@ -21,6 +22,7 @@ export interface DeviceServices {
   haptics: HapticsService;
   network: NetworkService;
   openPhotoFiles: OpenPhotoFiles;
+  photoPicker: PhotoPickerService;
   printing: PrintingService;
   secureStorage: SecureStorageService;
   setSystemAppearance: SetSystemAppearance;

@@ -5,6 +5,7 @@ import { nativeFilePicker } from './filePicker';
 import { nativeHaptics } from './haptics';
 import { nativeNetwork } from './network';
 import { openNativePhotoFiles } from './photoFiles';
+import { nativePhotoPicker } from './photoPicker';
 import { nativePrinting } from './printing';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeSharing } from './sharing';
@@ -20,6 +21,7 @@ export function createNativeServices(apiBaseUrl: string): DeviceServices {
     haptics: nativeHaptics,
     network: nativeNetwork,
     openPhotoFiles: openNativePhotoFiles,
+    photoPicker: nativePhotoPicker,
     printing: nativePrinting,
     secureStorage: nativeSecureStorage,
     setSystemAppearance: setNativeAppearance,

@@ -16,6 +16,8 @@ export const openNativePhotoFiles: OpenPhotoFiles = (workspaceId) => {
       directory.create({ intermediates: true, idempotent: true });
       await getFile(photoId).write(bytes);
     },
+    getPhotoUri: async (photoId) => getFile(photoId).uri,
+    deletePhoto: async (photoId) => getFile(photoId).delete(),
     async deleteAllPhotos() {
       if (directory.exists) {
         directory.delete();

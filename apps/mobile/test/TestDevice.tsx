@@ -6,6 +6,9 @@ import { TextInput } from 'react-native';
 
 import { TestLoginButtons } from '@/dev/TestLoginButtons';
 import type { DeviceServices } from '@/services/deviceServices';
+import type { PhotoPickResult } from '@/services/photoPicker';
+
+export const TEST_JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
 
 function TestDatePicker({ value, onChange }: DatePickerProps) {
   return (
@@ -26,6 +29,10 @@ export class TestDevice {
   clipboardText = '';
   /** The content of the file that the user picks; null cancels the picker. */
   pickedFileText: string | null = null;
+  photoPickResult: PhotoPickResult = {
+    status: 'picked',
+    jpegBytes: TEST_JPEG_BYTES,
+  };
   requestCount = 0;
   statementCount = 0;
   private isOnline = true;
@@ -71,6 +78,10 @@ export class TestDevice {
           this.photoFiles.get(workspaceId) ?? new MemoryPhotoFiles();
         this.photoFiles.set(workspaceId, files);
         return files;
+      },
+      photoPicker: {
+        pickPhoto: async () => this.photoPickResult,
+        openSettings: jest.fn(),
       },
       printing: {
         sharePdf: async ({ fileName, html }) =>

@@ -19,6 +19,14 @@ export class MemoryPhotoFiles implements PhotoFiles {
     this.bytesByPhotoId.set(photoId, bytes);
   }
 
+  async getPhotoUri(photoId: string) {
+    return `file:///photos/${photoId}.jpg`;
+  }
+
+  async deletePhoto(photoId: string) {
+    this.bytesByPhotoId.delete(photoId);
+  }
+
   async deleteAllPhotos() {
     this.bytesByPhotoId.clear();
   }

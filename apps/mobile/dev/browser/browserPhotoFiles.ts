@@ -6,19 +6,27 @@ export const openBrowserPhotoFiles: OpenPhotoFiles = (workspaceId) => {
   const findPhoto = (photoId: string): Promise<Response | undefined> =>
     caches.match(`/${photoId}`, { cacheName });
 
+  async function readPhoto(photoId: string): Promise<Blob> {
+    const response = await findPhoto(photoId);
+    if (!response) {
+      throw new Error(`photoId "${photoId}" is not stored`);
+    }
+    return response.blob();
+  }
+
   return {
     hasPhoto: async (photoId) => (await findPhoto(photoId)) !== undefined,
-    async readPhoto(photoId) {
-      const response = await findPhoto(photoId);
-      if (!response) {
-        throw new Error(`photoId "${photoId}" is not stored`);
-      }
-      return response.blob();
-    },
+    readPhoto,
     async writePhoto(photoId, bytes) {
       const cache = await caches.open(cacheName);
       const photo = new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' });
       await cache.put(`/${photoId}`, new Response(photo));
+    },
+    getPhotoUri: async (photoId) =>
+      URL.createObjectURL(await readPhoto(photoId)),
+    async deletePhoto(photoId) {
+      const cache = await caches.open(cacheName);
+      await cache.delete(`/${photoId}`);
     },
     async deleteAllPhotos() {
       await caches.delete(cacheName);

@@ -11,6 +11,7 @@ import {
   browserSharing,
 } from './browserFiles';
 import { openBrowserPhotoFiles } from './browserPhotoFiles';
+import { browserPhotoPicker } from './browserPhotoPicker';
 
 const browserSecureStorage: SecureStorageService = {
   getItem: async (key) => localStorage.getItem(key),
@@ -40,6 +41,7 @@ export function createBrowserServices(apiBaseUrl: string): DeviceServices {
     haptics: { notifySuccess: () => {}, notifyError: () => {} },
     network: browserNetwork,
     openPhotoFiles: openBrowserPhotoFiles,
+    photoPicker: browserPhotoPicker,
     printing: browserPrinting,
     secureStorage: browserSecureStorage,
     setSystemAppearance: () => {},

@@ -1,0 +1,69 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { openSettings } from 'expo-linking';
+
+import { MAX_PHOTO_SIDE_PIXELS, PHOTO_JPEG_QUALITY } from './photoFormat';
+
+export type PhotoSource = 'camera' | 'library';
+
+export type PhotoPickResult =
+  | { status: 'picked'; jpegBytes: Uint8Array }
+  | { status: 'cancelled' }
+  | { status: 'denied' };
+
+export interface PhotoPickerService {
+  /** Rejects when the picked file cannot be decoded. */
+  pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
+  /** Opens this app's page in the system settings. */
+  openSettings(): Promise<void>;
+}
+
+async function convertToJpeg(sourceUri: string): Promise<Uint8Array> {
+  const context = ImageManipulator.manipulate(sourceUri, {
+    maxWidth: MAX_PHOTO_SIDE_PIXELS,
+    maxHeight: MAX_PHOTO_SIDE_PIXELS,
+  });
+  const image = await context.renderAsync();
+  const { uri } = await image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: PHOTO_JPEG_QUALITY,
+  });
+  context.release();
+  image.release();
+
+  const file = new File(uri);
+  const jpegBytes = await file.bytes();
+  file.delete();
+  return jpegBytes;
+}
+
+export const nativePhotoPicker: PhotoPickerService = {
+  async pickPhoto(source) {
+    // The system's library picker needs no permission.
+    if (source === 'camera') {
+      const permission = await requestCameraPermissionsAsync();
+      if (!permission.granted) {
+        return { status: 'denied' };
+      }
+    }
+    const launchPicker =
+      source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    const { assets } = await launchPicker({ mediaTypes: 'images' });
+    const asset = assets?.[0];
+    if (!asset) {
+      return { status: 'cancelled' };
+    }
+    try {
+      return { status: 'picked', jpegBytes: await convertToJpeg(asset.uri) };
+    } finally {
+      // The picker's copy is in the cache directory, which a wipe does not clear.
+      new File(asset.uri).delete();
+    }
+  },
+  openSettings,
+};
