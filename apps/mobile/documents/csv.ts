@@ -57,16 +57,16 @@ function formatCell(cell: CsvCell, decimalMark: string): string {
 
 function formatRows(rows: readonly CsvRow[], language: Language): string {
   const { delimiter, decimalMark } = DIALECTS[language];
-  const lines = rows.map((row) =>
-    Papa.unparse([row.map((cell) => formatCell(cell, decimalMark))], {
-      delimiter,
-      // A spreadsheet can be set to split on the other language's delimiter too.
-      quotes: row.map(
-        (cell) => typeof cell === 'string' && /[,;\t]/.test(cell),
-      ),
-    }),
+  const table = rows.map((row) =>
+    row.map((cell) => formatCell(cell, decimalMark)),
   );
-  return lines.map((line) => line + LINE_BREAK).join('');
+  const text = Papa.unparse(table, {
+    delimiter,
+    newline: LINE_BREAK,
+    // LibreOffice also splits a comma-separated file on these by default.
+    quotes: (value: string) => /[;\t]/.test(value),
+  });
+  return text + LINE_BREAK;
 }
 
 /** Yields the header, then one chunk per batch, for shareTextFile. Pass [rows] for one batch. */

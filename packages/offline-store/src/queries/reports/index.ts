@@ -1,2 +1,3 @@
+export * from './getStationLabels';
 export * from './listCumulativeVariances';
 export { REPORT_TOPICS, type ReportFilter } from './reportFilter';

@@ -1,0 +1,4 @@
+/** Joins the labels that are present: "Diesel · North". */
+export function joinLabels(...labels: (string | false | undefined)[]): string {
+  return labels.filter(Boolean).join(' · ');
+}
