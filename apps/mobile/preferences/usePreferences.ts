@@ -31,7 +31,9 @@ export const usePreferences = create<Preferences>()(
   ),
 );
 
-export const updatePreferences = usePreferences.setState;
+export function updatePreferences(changes: Partial<Preferences>): void {
+  usePreferences.setState(changes);
+}
 
 export async function loadPreferences(): Promise<void> {
   await usePreferences.persist.rehydrate();

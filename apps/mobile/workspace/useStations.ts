@@ -44,11 +44,9 @@ export function useCurrentStation(): Station | null {
 
 export function useSelectStation(): (stationId: string) => void {
   const { workspaceId } = useWorkspace();
+  const stationIds = usePreferences((state) => state.stationIdByWorkspaceId);
   return (stationId) =>
-    updatePreferences(({ stationIdByWorkspaceId }) => ({
-      stationIdByWorkspaceId: {
-        ...stationIdByWorkspaceId,
-        [workspaceId]: stationId,
-      },
-    }));
+    updatePreferences({
+      stationIdByWorkspaceId: { ...stationIds, [workspaceId]: stationId },
+    });
 }
