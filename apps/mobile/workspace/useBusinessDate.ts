@@ -6,10 +6,8 @@ import { useWorkspace } from './WorkspaceContext';
 
 const POLL_INTERVAL_MS = 10_000;
 
-/** Returns today's date at the station, by the clock that the server corrects. */
-export function useBusinessDate({
-  timezone,
-}: Pick<Station, 'timezone'>): string {
+/** Returns formatTime of the clock that the server corrects, and renders again when that text changes. */
+export function useClockText(formatTime: (instant: Date) => string): string {
   const { store, engine } = useWorkspace();
 
   const subscribe = useCallback(
@@ -30,6 +28,13 @@ export function useBusinessDate({
   );
 
   return useSyncExternalStore(subscribe, () =>
-    getBusinessDate(store.clock.getTime(), timezone),
+    formatTime(store.clock.getTime()),
   );
+}
+
+/** Returns today's date at the station. */
+export function useBusinessDate({
+  timezone,
+}: Pick<Station, 'timezone'>): string {
+  return useClockText((instant) => getBusinessDate(instant, timezone));
 }

@@ -17,6 +17,15 @@ export function useIsFirstSyncComplete(): boolean {
   );
 }
 
+/** False while a download is unfinished, when totals may be partial. */
+export function useIsDataComplete(): boolean {
+  const { engine } = useWorkspace();
+  return useSyncExternalStore(
+    engine.subscribe,
+    () => engine.getStatus().isDataComplete,
+  );
+}
+
 export function useSyncNow(): () => Promise<void> {
   const { engine } = useWorkspace();
   return () => engine.syncNow();
