@@ -36,3 +36,7 @@ export * from './queries/listExpenseDays';
 export * from './queries/getBalanceWorksheet';
 export * from './queries/listLocalKeys';
 export * from './queries/overview';
+export * from './queries/balanceHistory';
+export * from './queries/listBalanceEvents';
+export type { ResolvedEntry } from './queries/entryResolver';
+export type { ResolvedEvent } from './queries/resolveEvents';
