@@ -1,0 +1,115 @@
+import {
+  parseTimeInput,
+  type PriceChange,
+  type Station,
+} from '@forecount/domain';
+import { FormSheet, Grid, Text, useAppForm } from '@forecount/ui';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useFormatters } from '@/formatting/useFormatters';
+import { useFieldSchemas } from '@/forms/useFieldSchemas';
+import { useBusinessDate } from '@/workspace/useBusinessDate';
+import { useSaveEdits } from '@/workspace/useSaveEdits';
+
+import type { PricedProduct } from '../hooks/useStationProducts';
+import { buildPriceChangeEdit } from '../models/priceEdits';
+
+interface PriceChangeSheetProps {
+  station: Station;
+  product: PricedProduct;
+  existingChanges: readonly PriceChange[];
+  onClose: () => void;
+}
+
+export function PriceChangeSheet({
+  station,
+  product,
+  existingChanges,
+  onClose,
+}: PriceChangeSheetProps): ReactNode {
+  const { t } = useTranslation(['products', 'common']);
+  const { formatUnitPrice } = useFormatters();
+  const fields = useFieldSchemas();
+  const today = useBusinessDate(station);
+  const { saveEdits, errorMessage } = useSaveEdits();
+  const [defaultValues] = useState({
+    unitPrice: '',
+    effectiveDate: today,
+    effectiveTime: '',
+  });
+
+  const timeSchema = z
+    .string()
+    .transform(parseTimeInput)
+    .pipe(z.string(t('prices.timeInvalid')));
+  const schema = z.object({
+    unitPrice: fields.unitPrice(station.currency),
+    effectiveDate: z.string(),
+    // A change at midnight covers the whole day, and needs no extra meter reading.
+    effectiveTime: fields
+      .optional(timeSchema)
+      .transform((time) => (time === '00:00' ? null : time)),
+  });
+  const form = useAppForm({
+    defaultValues,
+    validators: { onDynamic: schema },
+    onSubmit: async ({ value }) => {
+      const values = { productId: product.id, ...schema.parse(value) };
+      if (
+        await saveEdits([
+          buildPriceChangeEdit(station, values, existingChanges),
+        ])
+      ) {
+        onClose();
+      }
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('prices.change')}
+      subtitle={t('prices.currentPrice', {
+        name: product.name,
+        price: formatUnitPrice(
+          product.currentPrice,
+          station.currency,
+          product.unit,
+        ),
+      })}
+      submitLabel={t('common:actions.save')}
+      error={errorMessage}
+      onClose={onClose}
+    >
+      <form.AppField name="unitPrice">
+        {(field) => (
+          <field.NumberField
+            label={t('prices.newPrice')}
+            unit={`${station.currency} / ${product.unit}`}
+            returnKeyType="done"
+          />
+        )}
+      </form.AppField>
+      <Grid minColumnWidth={160}>
+        <form.AppField name="effectiveDate">
+          {(field) => <field.DateField label={t('prices.date')} />}
+        </form.AppField>
+        <form.AppField name="effectiveTime">
+          {(field) => (
+            <field.TextField
+              label={t('prices.time')}
+              placeholder={t('prices.timePlaceholder')}
+              keyboardType="numbers-and-punctuation"
+              autoCorrect={false}
+            />
+          )}
+        </form.AppField>
+      </Grid>
+      <Text variant="small" tone="secondary">
+        {t('prices.hint')}
+      </Text>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,177 @@
+import {
+  isPriceChangeScheduled,
+  type PriceChange,
+  type Station,
+} from '@forecount/domain';
+import { listPriceHistory } from '@forecount/offline-store';
+import {
+  Badge,
+  Button,
+  ConfirmDialog,
+  Divider,
+  IconButton,
+  List,
+  ListRow,
+  Sheet,
+} from '@forecount/ui';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { useFormatters } from '@/formatting/useFormatters';
+import { useSaveEdits } from '@/workspace/useSaveEdits';
+import { useStoreQuery } from '@/workspace/useStoreQuery';
+
+import { useLocalDateTime } from '../hooks/useLocalDateTime';
+import { usePriceLabels } from '../hooks/usePriceLabels';
+import type { PricedProduct } from '../hooks/useStationProducts';
+import { PriceChangeSheet } from './PriceChangeSheet';
+
+const PAGE_SIZE = 30;
+
+interface PriceHistorySheetProps {
+  station: Station;
+  product: PricedProduct;
+  onClose: () => void;
+}
+
+export function PriceHistorySheet({
+  station,
+  product,
+  onClose,
+}: PriceHistorySheetProps): ReactNode {
+  const { t } = useTranslation('products');
+  const { formatUnitPrice } = useFormatters();
+  const { formatEffectiveDate } = usePriceLabels(station.currency);
+  const now = useLocalDateTime(station);
+  const { saveEdits, errorMessage } = useSaveEdits();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [isAdding, setIsAdding] = useState(false);
+  const [changeToCancel, setChangeToCancel] = useState<PriceChange | null>(
+    null,
+  );
+  const query = useStoreQuery({
+    queryKey: ['priceHistory', product.id, limit],
+    topics: ['priceChange'],
+    read: (context) => listPriceHistory(context, product, limit),
+    keepsPreviousData: true,
+  });
+  const changes = query.data ?? [];
+  const hasNextPage = changes.length === limit;
+  const currentBadge = <Badge label={t('prices.current')} tone="positive" />;
+
+  function formatProductPrice(unitPrice: string): string {
+    return formatUnitPrice(unitPrice, station.currency, product.unit);
+  }
+
+  async function cancelChange({ id }: PriceChange): Promise<void> {
+    if (
+      await saveEdits([{ entity: 'priceChange', op: 'delete', recordId: id }])
+    ) {
+      setChangeToCancel(null);
+    }
+  }
+
+  function renderChange(change: PriceChange): ReactNode {
+    const date = formatEffectiveDate(change);
+    const texts = {
+      title: formatProductPrice(change.unitPrice),
+      subtitle: t('prices.from', { date }),
+    };
+    if (!isPriceChangeScheduled(change, now)) {
+      return (
+        <ListRow
+          {...texts}
+          trailing={change.id === product.currentChange?.id && currentBadge}
+        />
+      );
+    }
+    return (
+      <ListRow
+        {...texts}
+        trailing={
+          <Badge
+            label={t('prices.scheduled')}
+            tone="accent"
+            icon="clock-outline"
+          />
+        }
+        accessory={
+          <IconButton
+            icon="trash-can-outline"
+            tone="negative"
+            label={t('prices.cancelLabel', { date })}
+            onPress={() => setChangeToCancel(change)}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      scroll={false}
+      title={t('prices.title')}
+      subtitle={product.name}
+      footer={
+        <Button
+          icon="plus"
+          label={t('prices.change')}
+          onPress={() => setIsAdding(true)}
+        />
+      }
+      onClose={onClose}
+    >
+      <QueryBoundary query={query}>
+        {() => (
+          <List
+            appearance="plain"
+            data={changes}
+            keyExtractor={(change) => change.id}
+            renderItem={({ item }) => (
+              <>
+                {renderChange(item)}
+                <Divider />
+              </>
+            )}
+            onEndReached={
+              hasNextPage ? () => setLimit(limit + PAGE_SIZE) : undefined
+            }
+            ListFooterComponent={
+              hasNextPage || query.isPlaceholderData ? null : (
+                <ListRow
+                  title={formatProductPrice(product.unitPrice)}
+                  subtitle={t('prices.initial')}
+                  trailing={!product.currentChange && currentBadge}
+                />
+              )
+            }
+          />
+        )}
+      </QueryBoundary>
+      {isAdding && (
+        <PriceChangeSheet
+          station={station}
+          product={product}
+          existingChanges={changes}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+      {changeToCancel && isPriceChangeScheduled(changeToCancel, now) && (
+        <ConfirmDialog
+          destructive
+          title={t('prices.cancelTitle')}
+          message={t('prices.cancelMessage', {
+            price: formatProductPrice(changeToCancel.unitPrice),
+            date: formatEffectiveDate(changeToCancel),
+          })}
+          confirmLabel={t('prices.cancelConfirm')}
+          cancelLabel={t('prices.cancelKeep')}
+          error={errorMessage}
+          onConfirm={() => cancelChange(changeToCancel)}
+          onCancel={() => setChangeToCancel(null)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,117 @@
+import {
+  Chip,
+  ChipRow,
+  Column,
+  List,
+  Row,
+  SearchInput,
+  SectionHeader,
+  StateMessage,
+  useWidthClass,
+  type TableColumn,
+} from '@forecount/ui';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSyncNow } from '@/workspace/useSyncStatus';
+
+import type { PricedProduct } from '../hooks/useStationProducts';
+import {
+  buildProductListItems,
+  filterProducts,
+  PRODUCT_FILTERS,
+  type ProductFilter,
+} from '../models/productList';
+import { ProductRow } from './ProductRow';
+
+interface ProductListProps {
+  products: readonly PricedProduct[];
+  currency: string;
+}
+
+export function ProductList({
+  products,
+  currency,
+}: ProductListProps): ReactNode {
+  const { t } = useTranslation(['products', 'common']);
+  const widthClass = useWidthClass();
+  const syncNow = useSyncNow();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<ProductFilter>('active');
+  const isSearching = searchText.trim() !== '';
+  const items = buildProductListItems(
+    filterProducts(products, filter, searchText),
+  );
+
+  const tableColumns: TableColumn[] = [
+    { key: 'product', title: t('columns.product'), flex: 2, stretch: true },
+    { key: 'price', title: t('columns.price'), flex: 1.2, align: 'right' },
+    { key: 'stock', title: t('columns.stock'), align: 'right' },
+    { key: 'chevron', width: 24 },
+  ];
+  const columns = widthClass === 'compact' ? undefined : tableColumns;
+  const chips = PRODUCT_FILTERS.map((value) => (
+    <Chip
+      key={value}
+      label={t(`filters.${value}`, {
+        total: filterProducts(products, value, searchText).length,
+      })}
+      selected={value === filter}
+      onPress={() => setFilter(value)}
+    />
+  ));
+  const resetAction = {
+    label: t('noMatch.action'),
+    onPress: () => {
+      setSearchText('');
+      setFilter('active');
+    },
+  };
+
+  return (
+    <>
+      <Row gap="sm">
+        <Column flex={1}>
+          <SearchInput
+            label={t('search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+        </Column>
+        {widthClass === 'expanded' && chips}
+      </Row>
+      {widthClass !== 'expanded' && <ChipRow>{chips}</ChipRow>}
+      <List
+        key={filter}
+        data={items}
+        columns={columns}
+        keyExtractor={(item) => item.key}
+        isSectionHeader={(item) => item.type === 'category'}
+        onRefresh={syncNow}
+        renderItem={({ item }) =>
+          item.type === 'category' ? (
+            <SectionHeader
+              title={t(`common:productCategories.${item.key}`)}
+              trailing={String(item.productCount)}
+            />
+          ) : (
+            <ProductRow
+              product={item.product}
+              currency={currency}
+              columns={columns}
+            />
+          )
+        }
+        ListEmptyComponent={
+          <StateMessage
+            icon={isSearching ? 'magnify' : 'package-variant-closed'}
+            title={t(`noMatch.${isSearching ? 'search' : filter}`)}
+            secondaryAction={
+              isSearching || filter !== 'active' ? resetAction : undefined
+            }
+          />
+        }
+      />
+    </>
+  );
+}
