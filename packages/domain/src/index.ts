@@ -65,3 +65,5 @@ export * from './cash/denominations';
 export * from './customers/ageing';
 export * from './customers/creditAssignment';
 export * from './customers/creditLimit';
+export * from './fuel/cylinder';
+export * from './fuel/tankGauge';

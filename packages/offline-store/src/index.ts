@@ -47,3 +47,4 @@ export * from './queries/carriedFloat';
 export * from './queries/customers/getCustomerStatement';
 export * from './queries/customers/listCustomers';
 export * from './queries/customers/listCustomerTransactions';
+export * from './queries/listTankGauges';

@@ -1,24 +1,112 @@
-import { StateMessage } from '@forecount/ui';
-import type { ReactNode } from 'react';
+import {
+  Button,
+  IconButton,
+  List,
+  Skeleton,
+  StateMessage,
+  useWidthClass,
+} from '@forecount/ui';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PermissionGuard } from '@/components/PermissionGuard';
+import { QueryBoundary } from '@/components/QueryBoundary';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { useStations } from '@/workspace/useStations';
+import { FirstSyncState } from '@/features/sync/components/FirstSyncState';
+import { useStation } from '@/workspace/useStations';
+import {
+  useIsDataComplete,
+  useIsFirstSyncComplete,
+  useSyncNow,
+} from '@/workspace/useSyncStatus';
+
+import { ArchivedStations } from '../components/ArchivedStations';
+import { EditStationSheet } from '../components/EditStationSheet';
+import { StationCard } from '../components/StationCard';
+import { StationSheet } from '../components/StationSheet';
+import { useStationOverviews } from '../hooks/useStationOverviews';
 
 export function StationsScreen(): ReactNode {
-  const { t } = useTranslation(['common', 'stations']);
-  const stations = useStations();
+  const { t } = useTranslation();
+  const isFirstSyncComplete = useIsFirstSyncComplete();
   return (
     <PermissionGuard permission="manage_stations">
-      <ScreenFrame title={t('navigation.stations')}>
-        {stations.length === 0 && (
-          <StateMessage
-            icon="gas-station-outline"
-            title={t('stations:empty.title')}
+      {isFirstSyncComplete ? (
+        <StationList />
+      ) : (
+        <ScreenFrame title={t('navigation.stations')}>
+          <FirstSyncState />
+        </ScreenFrame>
+      )}
+    </PermissionGuard>
+  );
+}
+
+function StationList(): ReactNode {
+  const { t } = useTranslation(['stations', 'common']);
+  const AddButton = useWidthClass() === 'compact' ? IconButton : Button;
+  const syncNow = useSyncNow();
+  const isDataComplete = useIsDataComplete();
+  const query = useStationOverviews();
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedStationId, setEditedStationId] = useState<string>();
+  const editedStation = useStation(editedStationId);
+
+  const overviews = query.data ?? [];
+  const attentionCount = overviews.filter(
+    ({ attentionItems }) => attentionItems.length > 0,
+  ).length;
+  const summary =
+    isDataComplete && attentionCount > 0
+      ? t('summary.attention', { count: attentionCount })
+      : t('summary.total', { count: overviews.length });
+  const addAction = {
+    icon: 'plus',
+    label: t('add'),
+    onPress: () => setIsAdding(true),
+  } as const;
+
+  return (
+    <ScreenFrame
+      scroll={false}
+      eyebrow={overviews.length > 0 ? summary : undefined}
+      title={t('common:navigation.stations')}
+      actions={
+        overviews.length > 0 && <AddButton variant="primary" {...addAction} />
+      }
+    >
+      <QueryBoundary query={query} skeleton={<Skeleton variant="cards" />}>
+        {(data) => (
+          <List
+            appearance="spaced"
+            data={data}
+            keyExtractor={({ station }) => station.id}
+            onRefresh={syncNow}
+            renderItem={({ item }) => (
+              <StationCard
+                overview={item}
+                onEdit={() => setEditedStationId(item.station.id)}
+              />
+            )}
+            ListEmptyComponent={
+              <StateMessage
+                icon="gas-station-outline"
+                title={t('empty.title')}
+                message={t('empty.message')}
+                action={addAction}
+              />
+            }
+            ListFooterComponent={<ArchivedStations />}
           />
         )}
-      </ScreenFrame>
-    </PermissionGuard>
+      </QueryBoundary>
+      {isAdding && <StationSheet onClose={() => setIsAdding(false)} />}
+      {editedStation && (
+        <EditStationSheet
+          station={editedStation}
+          onClose={() => setEditedStationId(undefined)}
+        />
+      )}
+    </ScreenFrame>
   );
 }

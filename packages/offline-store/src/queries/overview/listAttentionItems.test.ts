@@ -1,0 +1,273 @@
+import { addDays, createId, type RecordEdit } from '@forecount/domain';
+import {
+  buildCount,
+  buildDeletion,
+  buildDraft,
+  buildExpense,
+  buildProduct,
+  buildSale,
+  buildStation,
+  buildUpsert,
+  getBalanceId,
+  MONDAY,
+  OWNER,
+  STATION_ID,
+  TUESDAY,
+  WEDNESDAY,
+} from '@forecount/domain/test/stationFixture';
+import { describe, expect, it } from 'vitest';
+
+import { getDashboard, listAttentionItems, listStationOverviews } from '.';
+import { buildClosedDay, openStationStore } from '../../../test/stationStore';
+import { setUpDevice } from '../../../test/syncFixture';
+
+async function listItems(today: string, ...edits: RecordEdit[]) {
+  const { store } = await openStationStore(...edits);
+  return store.read(listAttentionItems, STATION_ID, today);
+}
+
+/** Builds a closed day that expects 40,000 in cash. */
+function buildCashDay(date: string, cashDeclared: number) {
+  return [
+    ...[1, 2, 3].map((step) => buildDraft(date, step)),
+    buildSale(date),
+    buildUpsert('balanceEvent', {
+      type: 'closed',
+      balanceId: getBalanceId(date),
+      cashDeclared,
+    }),
+  ];
+}
+
+function buildShift(cashCounted: number | null) {
+  const shift = buildUpsert('shift', {
+    balanceId: getBalanceId(MONDAY),
+    userId: OWNER.userId,
+    cashCounted,
+    currency: 'MAD',
+  });
+  return [
+    buildDraft(MONDAY),
+    shift,
+    buildSale(MONDAY, { shiftId: shift.recordId }),
+  ];
+}
+
+describe('listAttentionItems', () => {
+  it('lists nothing for a station without balances', async () => {
+    expect(await listItems(MONDAY)).toEqual([]);
+  });
+
+  it('does not list today’s draft', async () => {
+    expect(
+      await listItems(MONDAY, buildDraft(MONDAY), buildCount(MONDAY, '60')),
+    ).toEqual([]);
+  });
+
+  it('counts the days missing between the first balance and today', async () => {
+    const items = await listItems('2027-01-07', ...buildClosedDay(MONDAY));
+
+    expect(items).toContainEqual({
+      type: 'missing_days',
+      date: TUESDAY,
+      dayCount: 2,
+    });
+  });
+
+  it('does not count a discarded draft as the first balance', async () => {
+    const draft = buildDraft(MONDAY);
+
+    expect(await listItems(WEDNESDAY, draft, buildDeletion(draft))).toEqual([]);
+  });
+
+  it('leads to the oldest open day, however old', async () => {
+    const items = await listItems(
+      TUESDAY,
+      buildDraft('2026-06-01'),
+      buildDraft(MONDAY),
+    );
+
+    expect(items).toContainEqual({
+      type: 'open_days',
+      date: '2026-06-01',
+      dayCount: 2,
+    });
+  });
+
+  it('adds cash shortages without netting a surplus, and leads to the largest', async () => {
+    const items = await listItems(
+      WEDNESDAY,
+      ...buildCashDay(MONDAY, 35_000),
+      ...buildCashDay(TUESDAY, 50_000),
+      ...buildCashDay(WEDNESDAY, 39_000),
+    );
+
+    expect(items).toContainEqual({
+      type: 'cash_shortage',
+      date: MONDAY,
+      dayCount: 2,
+      amount: 6000,
+    });
+  });
+
+  it('drops a shortage once its day is approved', async () => {
+    const edits = buildCashDay(MONDAY, 35_000);
+    const approval = buildUpsert('balanceEvent', {
+      type: 'approved',
+      balanceId: getBalanceId(MONDAY),
+      closeEventId: edits.at(-1)!.recordId,
+    });
+
+    expect(await listItems(MONDAY, ...edits, approval)).toEqual([]);
+  });
+
+  it('names the member whose shift is short', async () => {
+    expect(await listItems(MONDAY, ...buildShift(35_000))).toEqual([
+      {
+        type: 'shift_shortage',
+        date: MONDAY,
+        userId: OWNER.userId,
+        shiftCount: 1,
+        amount: 5000,
+      },
+    ]);
+  });
+
+  it('does not list a shift that is still open', async () => {
+    expect(await listItems(MONDAY, ...buildShift(null))).toEqual([]);
+  });
+
+  it('finds a steady loss that the daily rule misses', async () => {
+    const items = await listItems(
+      TUESDAY,
+      buildProduct({ initialStock: '30000' }),
+      ...[
+        { date: MONDAY, count: '28900' },
+        { date: TUESDAY, count: '27800' },
+      ].flatMap(({ date, count }) =>
+        buildClosedDay(
+          date,
+          buildSale(date, { quantity: '1000', paymentMethod: 'card' }),
+          buildCount(date, count),
+        ),
+      ),
+    );
+
+    expect(items).toMatchObject([
+      {
+        type: 'cumulative_variance',
+        largestVariance: { variance: '200', variancePct: '10' },
+      },
+      { type: 'awaiting_approval', date: MONDAY, dayCount: 2 },
+    ]);
+  });
+
+  it('leaves archived products out of low stock', async () => {
+    const product = buildProduct({ lowStockThreshold: '200', archived: true });
+
+    expect(await listItems(MONDAY, product)).toEqual([]);
+  });
+
+  it('puts the most serious items first', async () => {
+    const items = await listItems(
+      WEDNESDAY,
+      buildProduct({ lowStockThreshold: '200' }),
+      ...buildClosedDay(MONDAY, buildSale(MONDAY), buildCount(MONDAY, '55')),
+    );
+
+    expect(items.map(({ type }) => type)).toEqual([
+      'cash_shortage',
+      'cumulative_variance',
+      'daily_variance',
+      'missing_days',
+      'low_stock',
+      'awaiting_approval',
+    ]);
+  });
+
+  it('lists a late entry, and no approval, for a manager', async () => {
+    const { fixture, device } = await setUpDevice('manager');
+    await fixture.pushEdits(...buildClosedDay(MONDAY));
+    await device.saveEdits(buildExpense(MONDAY));
+    await device.engine.syncNow();
+
+    expect(
+      await device.store.read(listAttentionItems, STATION_ID, MONDAY),
+    ).toEqual([{ type: 'late_entries', entryCount: 1 }]);
+  });
+
+  it('lists nothing for a clerk', async () => {
+    const { device } = await setUpDevice('clerk', buildDraft(MONDAY));
+
+    expect(
+      await device.store.read(listAttentionItems, STATION_ID, WEDNESDAY),
+    ).toEqual([]);
+  });
+});
+
+describe('listStationOverviews', () => {
+  it('lists the active stations, those that need attention first', async () => {
+    const { store } = await openStationStore(
+      buildStation({ name: 'Airport' }, createId()),
+      buildStation({ name: 'Harbour', archived: true }, createId()),
+      buildDraft(MONDAY),
+    );
+
+    const overviews = await store.read(
+      listStationOverviews,
+      store.clock.getTime(),
+    );
+
+    expect(overviews.map(({ station }) => station.name)).toEqual([
+      'North',
+      'Airport',
+    ]);
+  });
+
+  it('takes today from each station’s time zone', async () => {
+    const { store } = await openStationStore(
+      buildStation({ name: 'Tokyo', timezone: 'Asia/Tokyo' }, createId()),
+    );
+
+    const overviews = await store.read(
+      listStationOverviews,
+      new Date(`${MONDAY}T20:00:00Z`),
+    );
+
+    expect(overviews.map(({ today }) => today)).toEqual([MONDAY, TUESDAY]);
+  });
+});
+
+describe('cost of the overview queries', { timeout: 60_000 }, () => {
+  async function measureQueries(dayCount: number) {
+    const dates = Array.from({ length: dayCount }, (_, index) =>
+      addDays(MONDAY, index - dayCount),
+    );
+    const { store, connection } = await openStationStore(
+      buildStation({ enabledFeatures: ['credit_customers'] }),
+      ...dates.flatMap((date) => buildClosedDay(date, buildSale(date))),
+      buildDraft(MONDAY),
+    );
+    const planSteps = await connection.explainStatements(async () => {
+      await store.read(listStationOverviews, new Date(`${MONDAY}T12:00:00Z`));
+      await store.read(getDashboard, STATION_ID, MONDAY);
+    });
+    return { planSteps, statementCount: connection.statements.length };
+  }
+
+  it('runs as many statements with ten times the history', async () => {
+    const { statementCount } = await measureQueries(6);
+
+    expect(await measureQueries(60)).toMatchObject({ statementCount });
+  });
+
+  it('scans no table that grows with the history', async () => {
+    const { planSteps } = await measureQueries(2);
+
+    expect(
+      planSteps.filter((step) =>
+        /^SCAN (?!stations|memberships|json_each)/.test(step),
+      ),
+    ).toEqual([]);
+  });
+});
