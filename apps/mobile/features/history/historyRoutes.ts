@@ -1,10 +1,10 @@
 import type { DateRange } from '@forecount/domain';
+import type { HistoryStatus } from '@forecount/offline-store';
 import { router } from 'expo-router';
 
 import { useSelectStation } from '@/workspace/useStations';
 
 import { useUpdateHistoryView } from './hooks/useHistoryView';
-import type { HistoryStatus } from './models/historyFilter';
 
 /** Opens the read-only detail of a day over the current screen. */
 export function openBalanceDetail(stationId: string, date: string): void {
@@ -30,4 +30,9 @@ export function useOpenHistory(): (target: HistoryTarget) => void {
     });
     router.navigate('/history');
   };
+}
+
+/** Opens a detail whose arrows follow the history list's filter and move its selection. */
+export function openListedBalance(stationId: string, date: string): void {
+  router.navigate(`/history/${stationId}/${date}?source=list`);
 }

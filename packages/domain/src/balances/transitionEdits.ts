@@ -1,9 +1,10 @@
-import type { Balance } from '../records/balance';
+import type { Balance, BalanceTotals } from '../records/balance';
 import { createId } from '../records/recordIds';
 import type { RecordUpsert } from '../sync/protocol';
-import { getStoredTotals } from './balanceSummary';
 
-function requireCloseEventId({ id, closeEventId }: Balance): string {
+type ClosedBalance = Pick<Balance, 'id' | 'closeEventId'>;
+
+function requireCloseEventId({ id, closeEventId }: ClosedBalance): string {
   if (closeEventId === null) {
     throw new Error(`balance ${id} has no closeEventId`);
   }
@@ -11,7 +12,7 @@ function requireCloseEventId({ id, closeEventId }: Balance): string {
 }
 
 export function buildReopenEdit(
-  balance: Balance,
+  balance: ClosedBalance,
   reason: string,
 ): RecordUpsert<'balanceEvent'> {
   return {
@@ -27,9 +28,10 @@ export function buildReopenEdit(
   };
 }
 
-/** balance is the record that the owner saw: the approval is rejected if its totals have changed. */
+/** The approval is rejected if the balance's totals no longer equal reviewedTotals. */
 export function buildApprovalEdit(
-  balance: Balance,
+  balance: ClosedBalance,
+  reviewedTotals: BalanceTotals,
 ): RecordUpsert<'balanceEvent'> {
   return {
     entity: 'balanceEvent',
@@ -39,7 +41,7 @@ export function buildApprovalEdit(
       type: 'approved',
       balanceId: balance.id,
       closeEventId: requireCloseEventId(balance),
-      reviewedTotals: getStoredTotals(balance),
+      reviewedTotals,
     },
   };
 }
