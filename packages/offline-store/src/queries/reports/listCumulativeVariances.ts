@@ -4,18 +4,13 @@ import {
   type CumulativeVariance,
   type Product,
 } from '@forecount/domain';
-import { and, notInArray } from 'drizzle-orm';
 
 import { sumQuantity } from '../../database/columns';
-import { balances, isOpenBalance, stockLines } from '../../database/schema';
+import { stockLines } from '../../database/schema';
 import { listProducts } from '../listProducts';
 import type { QueryContext } from '../queryContext';
 import { listOpenBalanceDetails } from './listOpenBalanceDetails';
-import {
-  isBalanceInPeriod,
-  isInPeriod,
-  type ReportFilter,
-} from './reportFilter';
+import { isLineInReport, type ReportFilter } from './reportFilter';
 
 export interface ProductVariance extends CumulativeVariance {
   product: Product;
@@ -25,10 +20,6 @@ function sumClosedStockLines(
   { db }: QueryContext,
   filter: ReportFilter,
 ): Promise<{ productId: string; sold: string; variance: string }[]> {
-  const openBalanceIds = db
-    .select({ id: balances.id })
-    .from(balances)
-    .where(and(isBalanceInPeriod(filter), isOpenBalance));
   return db
     .select({
       productId: stockLines.productId,
@@ -36,12 +27,7 @@ function sumClosedStockLines(
       variance: sumQuantity(stockLines.variance),
     })
     .from(stockLines)
-    .where(
-      and(
-        isInPeriod(stockLines, filter),
-        notInArray(stockLines.balanceId, openBalanceIds),
-      ),
-    )
+    .where(isLineInReport(stockLines, { ...filter, isClosedOnly: true }))
     .groupBy(stockLines.productId);
 }
 

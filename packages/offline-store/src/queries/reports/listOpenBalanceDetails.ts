@@ -1,10 +1,9 @@
 import { loadBalanceDetail, type BalanceDetail } from '@forecount/domain';
-import { and } from 'drizzle-orm';
 
 import { memoizeReader } from '../../database/recordReader';
-import { balances, isOpenBalance } from '../../database/schema';
+import { balances } from '../../database/schema';
 import type { QueryContext } from '../queryContext';
-import { isBalanceInPeriod, type ReportFilter } from './reportFilter';
+import { isOpenInPeriod, type ReportFilter } from './reportFilter';
 
 /** Returns the live figures of the draft and reopened balances that filter includes. */
 export async function listOpenBalanceDetails(
@@ -17,7 +16,7 @@ export async function listOpenBalanceDetails(
   const rows = await context.db
     .select({ stationId: balances.stationId, date: balances.businessDate })
     .from(balances)
-    .where(and(isBalanceInPeriod(filter), isOpenBalance));
+    .where(isOpenInPeriod(filter));
   // Consecutive drafts read the same ranges.
   const reader = memoizeReader(context.reader);
   const details: BalanceDetail[] = [];

@@ -1,8 +1,8 @@
 import { BALANCE_CONTENT_ENTITIES, type DateRange } from '@forecount/domain';
-import { and, between, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, between, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { balances } from '../../database/schema';
+import { balances, isOpenBalance } from '../../database/schema';
 import type { ChangeTopic } from '../../store/transaction';
 
 export interface ReportFilter extends DateRange {
@@ -24,6 +24,7 @@ export const REPORT_TOPICS: readonly ChangeTopic[] = [
 ];
 
 type DatedColumns = Record<'stationId' | 'date' | 'deletedAt', SQLiteColumn>;
+export type LineColumns = DatedColumns & { balanceId: SQLiteColumn };
 
 export function isInPeriod(
   { stationId, date, deletedAt }: DatedColumns,
@@ -36,11 +37,27 @@ export function isInPeriod(
   );
 }
 
-export function isBalanceInPeriod(filter: ReportFilter): SQL | undefined {
+function isBalanceInPeriod(filter: ReportFilter): SQL | undefined {
   const { stationId, businessDate, deletedAt } = balances;
   return isInPeriod({ stationId, date: businessDate, deletedAt }, filter);
 }
 
 export function isClosedInPeriod(filter: ReportFilter): SQL | undefined {
   return and(isBalanceInPeriod(filter), eq(balances.status, 'closed'));
+}
+
+export function isOpenInPeriod(filter: ReportFilter): SQL | undefined {
+  return and(isBalanceInPeriod(filter), isOpenBalance);
+}
+
+/** Matches the lines of the balances that filter includes. */
+export function isLineInReport(
+  table: LineColumns,
+  filter: ReportFilter,
+): SQL | undefined {
+  const isNotOpen = sql`${table.balanceId} not in (select ${balances.id} from ${balances} where ${isOpenInPeriod(filter)})`;
+  return and(
+    isInPeriod(table, filter),
+    filter.isClosedOnly ? isNotOpen : undefined,
+  );
 }
