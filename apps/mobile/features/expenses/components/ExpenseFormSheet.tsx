@@ -5,7 +5,6 @@ import {
   MAX_NOTE_LENGTH,
   type Station,
 } from '@forecount/domain';
-import { getDayState } from '@forecount/offline-store';
 import { FormSheet, Grid, useAppForm } from '@forecount/ui';
 import { useSelector } from '@tanstack/react-form';
 import { type ReactNode, useState } from 'react';
@@ -18,11 +17,11 @@ import { useFormatters } from '@/formatting/useFormatters';
 import { useFieldSchemas } from '@/forms/useFieldSchemas';
 import { useBusinessDate } from '@/workspace/useBusinessDate';
 import { useSaveEdits } from '@/workspace/useSaveEdits';
-import { useWorkspace } from '@/workspace/WorkspaceContext';
 
-import { useDayState } from '../hooks/useDayState';
+import { useDayState } from '@/workspace/useDayState';
+import { useResolveShiftId } from '@/workspace/useResolveShiftId';
 import { buildExpenseEdit } from '../models/expenseEdit';
-import { DeleteEntryDialog } from './DeleteEntryDialog';
+import { DeleteEntryDialog } from '@/components/DeleteEntryDialog';
 
 export interface ExpenseSheetProps {
   station: Station;
@@ -45,7 +44,7 @@ export function ExpenseFormSheet({
   const { formatCurrency, formatCurrencyInput, formatDateTitle } =
     useFormatters();
   const fields = useFieldSchemas();
-  const { store } = useWorkspace();
+  const resolveShiftId = useResolveShiftId(records.station.id, shiftId);
   const { saveEdits, errorMessage } = useSaveEdits();
   const today = useBusinessDate(records.station);
   const [isDeleting, setIsDeleting] = useState(false);
@@ -91,14 +90,13 @@ export function ExpenseFormSheet({
     isPaidElsewhere: isNotFromDrawer,
     ...values
   }: z.output<typeof schema>): Promise<void> {
-    const day = await store.read(getDayState, station.id, values.date);
     const edit = buildExpenseEdit(
       { ...values, paidFromDrawer: !isNotFromDrawer },
       {
         station,
         recordId,
         expense,
-        shiftId: shiftId === undefined ? day.openShiftId : shiftId,
+        shiftId: await resolveShiftId(values.date),
       },
     );
     if (await saveEdits([edit])) {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ClosedDateNotice } from '@/features/history/components/ClosedDateNotice';
 import { useMember } from '@/workspace/useMember';
 
-import { useDayState } from '../hooks/useDayState';
+import { useDayState } from '@/workspace/useDayState';
 import { ExpenseDetailsSheet } from './ExpenseDetailsSheet';
 import { ExpenseFormSheet, type ExpenseSheetProps } from './ExpenseFormSheet';
 

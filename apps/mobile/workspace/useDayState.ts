@@ -1,7 +1,7 @@
 import { type DayState, getDayState } from '@forecount/offline-store';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useStoreQuery } from '@/workspace/useStoreQuery';
+import { useStoreQuery } from './useStoreQuery';
 
 export function useDayState(
   stationId: string,

@@ -1,0 +1,124 @@
+import { createId, type Customer, type Station } from '@forecount/domain';
+import { FormSheet, useAppForm } from '@forecount/ui';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useFormatters } from '@/formatting/useFormatters';
+import { useFieldSchemas } from '@/forms/useFieldSchemas';
+import { useSaveEdits } from '@/workspace/useSaveEdits';
+
+import { useCustomers } from '../hooks/useCustomers';
+import { ArchiveCustomerDialog } from './ArchiveCustomerDialog';
+
+interface CustomerSheetProps {
+  station: Station;
+  /** Absent for a new customer. */
+  customer?: Customer;
+  onSaved?: (customerId: string) => void;
+  onClose: () => void;
+}
+
+export function CustomerSheet({
+  station: { id: stationId, currency },
+  customer,
+  onSaved,
+  onClose,
+}: CustomerSheetProps): ReactNode {
+  const { t } = useTranslation(['customers', 'common']);
+  const { formatCurrencyInput } = useFormatters();
+  const fields = useFieldSchemas();
+  const { data: customers = [] } = useCustomers(stationId);
+  const { saveEdits, errorMessage } = useSaveEdits();
+  const [isArchiving, setIsArchiving] = useState(false);
+  // Fixed at mount, so that a sync changes neither the fields nor the base of the edit.
+  const [{ recordId, baseOpId, archived, defaultValues }] = useState(() => ({
+    recordId: customer?.id ?? createId(),
+    baseOpId: customer?.lastOpId ?? null,
+    archived: customer?.archived ?? false,
+    defaultValues: {
+      name: customer?.name ?? '',
+      creditLimit: formatCurrencyInput(customer?.creditLimit ?? null, currency),
+      note: customer?.note ?? '',
+    },
+  }));
+
+  function isNameAvailable(name: string): boolean {
+    return (
+      name === defaultValues.name ||
+      !customers.some(
+        (other) =>
+          other.id !== recordId &&
+          other.name.toLowerCase() === name.toLowerCase(),
+      )
+    );
+  }
+
+  const schema = z.object({
+    name: fields.name().refine(isNameAvailable, t('form.duplicateName')),
+    creditLimit: fields.optional(fields.amount(currency, { allowZero: true })),
+    note: fields.note(),
+  });
+  const form = useAppForm({
+    defaultValues,
+    validators: { onDynamic: schema },
+    onSubmit: async ({ value }) => {
+      const payload = { ...schema.parse(value), stationId, currency, archived };
+      const isSaved = await saveEdits([
+        { entity: 'customer', op: 'upsert', recordId, baseOpId, payload },
+      ]);
+      if (isSaved) {
+        onSaved?.(recordId);
+        onClose();
+      }
+    },
+  });
+  const archiveAction = {
+    label: t('common:actions.archive'),
+    onPress: () => setIsArchiving(true),
+  };
+
+  return (
+    <FormSheet
+      form={form}
+      title={customer ? t('edit') : t('new')}
+      submitLabel={t('common:actions.save')}
+      error={errorMessage}
+      destructiveAction={customer && !archived ? archiveAction : undefined}
+      onClose={onClose}
+    >
+      <form.AppField name="name">
+        {(field) => (
+          <field.TextField label={t('form.name')} autoCapitalize="words" />
+        )}
+      </form.AppField>
+      <form.AppField name="creditLimit">
+        {(field) => (
+          <field.NumberField
+            label={t('creditLimit')}
+            hint={t('form.creditLimitHint')}
+            unit={currency}
+            returnKeyType="done"
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="note">
+        {(field) => (
+          <field.TextField
+            multiline
+            label={t('form.note')}
+            hint={t('form.noteHint')}
+          />
+        )}
+      </form.AppField>
+      {customer && isArchiving && (
+        <ArchiveCustomerDialog
+          customer={customer}
+          currency={currency}
+          onArchived={onClose}
+          onCancel={() => setIsArchiving(false)}
+        />
+      )}
+    </FormSheet>
+  );
+}

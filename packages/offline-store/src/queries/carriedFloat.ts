@@ -1,0 +1,78 @@
+import {
+  deriveBalanceId,
+  deriveOpeningFloatId,
+  hasBeenClosed,
+  type RecordUpsert,
+  type Station,
+} from '@forecount/domain';
+import { and, desc, eq, gt, lte } from 'drizzle-orm';
+
+import { cashMovements } from '../database/schema';
+import { getRecord } from './getRecord';
+import type { QueryContext } from './queryContext';
+
+/** Returns 0 when date has its own float, or had one that a user removed. */
+async function findCarriedAmount(
+  { db, reader }: QueryContext,
+  station: Station,
+  date: string,
+): Promise<number> {
+  const closedDate = await reader.findPreviousClosedDate(station.id, date);
+  // Yesterday can still be a draft, whose float is not yet in carriedFloat.
+  const [latestFloat] = await db
+    .select()
+    .from(cashMovements)
+    .where(
+      and(
+        eq(cashMovements.stationId, station.id),
+        closedDate ? gt(cashMovements.date, closedDate) : undefined,
+        lte(cashMovements.date, date),
+        eq(cashMovements.type, 'opening_float'),
+      ),
+    )
+    .orderBy(desc(cashMovements.date))
+    .limit(1);
+  if (!latestFloat) {
+    return station.carriedFloat;
+  }
+  const isCarried = latestFloat.date < date && latestFloat.deletedAt === null;
+  return isCarried ? latestFloat.amount : 0;
+}
+
+/**
+ * Returns the edit that records the overnight float on date, or no edit when
+ * there is none to carry. It must follow the edit that starts the balance.
+ */
+export async function listCarriedFloatEdits(
+  context: QueryContext,
+  stationId: string,
+  date: string,
+): Promise<RecordUpsert<'cashMovement'>[]> {
+  const station = await getRecord(context, 'station', stationId);
+  if (!station?.enabledFeatures.includes('cash_movements')) {
+    return [];
+  }
+  const balanceId = deriveBalanceId(stationId, date);
+  const balance = await getRecord(context, 'balance', balanceId);
+  if (balance && hasBeenClosed(balance)) {
+    return [];
+  }
+  const amount = await findCarriedAmount(context, station, date);
+  if (amount === 0) {
+    return [];
+  }
+  return [
+    {
+      entity: 'cashMovement',
+      op: 'upsert',
+      recordId: deriveOpeningFloatId(balanceId),
+      baseOpId: null,
+      payload: {
+        balanceId,
+        type: 'opening_float',
+        amount,
+        currency: station.currency,
+      },
+    },
+  ];
+}
