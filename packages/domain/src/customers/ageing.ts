@@ -46,16 +46,6 @@ export function calculateAgeing(
   };
 }
 
-export function sumAgeings(ageings: readonly Ageing[]): Ageing {
-  const total = { under30: 0, from30: 0, from60: 0, from90: 0 };
-  for (const ageing of ageings) {
-    for (const bucket of AGEING_BUCKETS) {
-      total[bucket] += ageing[bucket];
-    }
-  }
-  return total;
-}
-
 export function calculateAgeingTotal(ageing: Ageing): number {
   return AGEING_BUCKETS.reduce((total, bucket) => total + ageing[bucket], 0);
 }

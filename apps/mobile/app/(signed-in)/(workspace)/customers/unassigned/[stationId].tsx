@@ -1,0 +1,1 @@
+export { UnassignedCreditScreen as default } from '@/features/customers/screens/UnassignedCreditScreen';
