@@ -3,7 +3,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   'sonner-native',
   'standard-navigation',

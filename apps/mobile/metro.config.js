@@ -1,6 +1,7 @@
 // Metro calls Promise.withResolvers, which Node 20 lacks.
 require('promise.withresolvers/auto');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
-module.exports = getDefaultConfig(__dirname);
+// Adds the debug ids that match crash reports to source maps.
+module.exports = getSentryExpoConfig(__dirname);

@@ -7,6 +7,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { CrashBoundary } from '@/features/recovery/components/CrashBoundary';
 import { LocaleProvider } from '@/i18n/LocaleProvider';
 import { AppearanceProvider } from '@/preferences/AppearanceProvider';
 import { loadPreferences } from '@/preferences/usePreferences';
@@ -45,7 +46,9 @@ export function RootLayout(): ReactNode {
               persistOptions={persistOptions}
             >
               <SessionManagerContext value={sessionManager}>
-                <RootStack />
+                <CrashBoundary crashReporter={services.crashReporter}>
+                  <RootStack />
+                </CrashBoundary>
               </SessionManagerContext>
             </PersistQueryClientProvider>
           </AppearanceProvider>

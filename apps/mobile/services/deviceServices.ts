@@ -1,6 +1,7 @@
 import type { DatePickerProps } from '@forecount/ui';
 import type { ComponentType } from 'react';
 
+import type { CrashReporterService } from './crashReporter';
 import type { DatabaseService } from './database';
 import type { FilePickerService } from './filePicker';
 import type { HapticsService } from './haptics';
@@ -17,6 +18,7 @@ import type { SetSystemAppearance } from './systemAppearance';
 export interface DeviceServices {
   apiBaseUrl: string;
   fetch: typeof fetch;
+  crashReporter: CrashReporterService;
   database: DatabaseService;
   filePicker: FilePickerService;
   haptics: HapticsService;

@@ -1,8 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-import { decodeText } from './decodeText';
-
 export interface PickedTextFile {
   name: string;
   /** Lets the caller refuse a large file before reading it. */
@@ -33,7 +31,7 @@ export const nativeFilePicker: FilePickerService = {
     return {
       name: asset.name,
       byteCount: file.size,
-      readText: async () => decodeText(await file.bytes()),
+      readText: async () => new TextDecoder().decode(await file.bytes()),
     };
   },
 };

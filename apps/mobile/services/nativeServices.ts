@@ -1,3 +1,4 @@
+import { createSentryCrashReporter } from './crashReporter';
 import { nativeDatabase } from './database';
 import { NativeDatePicker } from './DatePicker';
 import type { DeviceServices } from './deviceServices';
@@ -16,6 +17,9 @@ export function createNativeServices(apiBaseUrl: string): DeviceServices {
   return {
     apiBaseUrl,
     fetch,
+    crashReporter: createSentryCrashReporter(
+      process.env.EXPO_PUBLIC_SENTRY_DSN,
+    ),
     database: nativeDatabase,
     filePicker: nativeFilePicker,
     haptics: nativeHaptics,

@@ -48,6 +48,11 @@ export class TestDevice {
         }
         return serverFetch(input, init);
       },
+      crashReporter: {
+        reportError: jest.fn(),
+        reportSyncFailure: jest.fn(),
+        interceptFatalErrors: jest.fn(() => () => {}),
+      },
       database: {
         openDatabase: (fileName) => this.openDatabase(fileName),
         deleteDatabase: async (fileName) =>

@@ -5,11 +5,11 @@ import {
   SyncEngine,
 } from '@forecount/offline-store';
 import { AppState } from 'react-native';
-import { v5 as createUuidV5 } from 'uuid';
 
 import type { DeviceServices } from '@/services/deviceServices';
 
 import { createStoreQueryCache, type StoreQueryCache } from './storeQueryCache';
+import { getWorkspaceId } from './workspaceId';
 
 /** The local data and sync of one user in one organisation. */
 export interface Workspace extends StoreQueryCache {
@@ -40,7 +40,7 @@ export async function openWorkspace({
   onUnauthorized,
   onMembershipRemoved,
 }: WorkspaceOptions): Promise<Workspace> {
-  const workspaceId = createUuidV5(userId, organisationId);
+  const workspaceId = getWorkspaceId(userId, organisationId);
   const fileName = `${workspaceId}.db`;
   const connection = await services.database.openDatabase(fileName);
   const store = await openOfflineStore({
@@ -56,6 +56,7 @@ export async function openWorkspace({
     store,
     apiClient,
     onUnauthorized,
+    onSyncFailure: services.crashReporter.reportSyncFailure,
     onMembershipRemoved() {
       isMembershipRemoved = true;
       onMembershipRemoved();

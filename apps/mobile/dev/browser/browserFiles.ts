@@ -1,4 +1,3 @@
-import { decodeText } from '@/services/decodeText';
 import type { FilePickerService } from '@/services/filePicker';
 import type { PrintingService } from '@/services/printing';
 import type { SharingService } from '@/services/sharing';
@@ -52,8 +51,7 @@ export const browserFilePicker: FilePickerService = {
     return {
       name: file.name,
       byteCount: file.size,
-      readText: async () =>
-        decodeText(new Uint8Array(await file.arrayBuffer())),
+      readText: () => file.text(),
     };
   },
 };

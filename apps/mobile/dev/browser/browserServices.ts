@@ -36,6 +36,11 @@ export function createBrowserServices(apiBaseUrl: string): DeviceServices {
   return {
     apiBaseUrl,
     fetch: fetch.bind(window),
+    crashReporter: {
+      reportError: console.error,
+      reportSyncFailure: console.info,
+      interceptFatalErrors: () => () => {},
+    },
     database: nativeDatabase,
     filePicker: browserFilePicker,
     haptics: { notifySuccess: () => {}, notifyError: () => {} },
