@@ -6,5 +6,11 @@ import { registerRootComponent } from 'expo';
 import { createRoot } from '@/createRoot';
 
 import { createDevServices } from './devServices';
+import { createMemoryRoot } from './memoryMode/createMemoryRoot';
 
-registerRootComponent(createRoot(createDevServices()));
+const services = createDevServices();
+const usesMemoryServer = process.env.EXPO_PUBLIC_DEV_SERVER === 'memory';
+
+registerRootComponent(
+  usesMemoryServer ? createMemoryRoot(services) : createRoot(services),
+);

@@ -1,5 +1,9 @@
 import type { SqliteConnection, SqlValue } from '@forecount/offline-store';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteOpenOptions,
+} from 'expo-sqlite';
 
 export interface DatabaseService {
   openDatabase(fileName: string): Promise<SqliteConnection>;
@@ -7,8 +11,11 @@ export interface DatabaseService {
   deleteDatabase(fileName: string): Promise<void>;
 }
 
-async function openDatabase(fileName: string): Promise<SqliteConnection> {
-  const database = await openDatabaseAsync(fileName);
+export async function openDatabase(
+  fileName: string,
+  options?: SQLiteOpenOptions,
+): Promise<SqliteConnection> {
+  const database = await openDatabaseAsync(fileName, options);
 
   async function query(sql: string, params: SqlValue[]): Promise<SqlValue[][]> {
     const statement = await database.prepareAsync(sql);
