@@ -28,6 +28,12 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       package: APPLICATION_ID,
       // A restored backup would bring back data that a removal had wiped.
       allowBackup: false,
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
+      ],
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetDirectory}/monochrome-icon.png`,
@@ -49,6 +55,14 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       'expo-apple-authentication',
       'expo-font',
       'expo-sqlite',
+      [
+        '@sentry/react-native/expo',
+        {
+          organization: process.env.SENTRY_ORG,
+          project: process.env.SENTRY_PROJECT,
+          disableAutoUpload: !process.env.SENTRY_AUTH_TOKEN,
+        },
+      ],
       '@react-native-community/datetimepicker',
       [
         'expo-image-picker',
