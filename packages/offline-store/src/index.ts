@@ -48,3 +48,7 @@ export * from './queries/customers/getCustomerStatement';
 export * from './queries/customers/listCustomers';
 export * from './queries/customers/listCustomerTransactions';
 export * from './queries/listTankGauges';
+export * from './queries/listFailedEntries';
+export * from './queries/listLateEntries';
+export * from './queries/syncNotices';
+export * from './queries/applyLateEntries';

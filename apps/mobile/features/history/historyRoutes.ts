@@ -2,6 +2,7 @@ import type { DateRange } from '@forecount/domain';
 import type { HistoryStatus } from '@forecount/offline-store';
 import { router } from 'expo-router';
 
+import { openDestination } from '@/navigation/openDestination';
 import { useSelectStation } from '@/workspace/useStations';
 
 import { useUpdateHistoryView } from './hooks/useHistoryView';
@@ -28,7 +29,7 @@ export function useOpenHistory(): (target: HistoryTarget) => void {
       filter: { status, dateRange },
       selectedDate: null,
     });
-    router.navigate('/history');
+    openDestination('/history');
   };
 }
 

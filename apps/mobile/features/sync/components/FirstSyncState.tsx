@@ -1,4 +1,12 @@
-import { Column, Skeleton, StateMessage } from '@forecount/ui';
+import {
+  Card,
+  Column,
+  ProgressBar,
+  Row,
+  Skeleton,
+  StateMessage,
+  Text,
+} from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,13 +14,26 @@ import { useSyncNow, useSyncStatus } from '@/workspace/useSyncStatus';
 
 /** Replaces a screen's content until the first download is complete. */
 export function FirstSyncState(): ReactNode {
-  const { t } = useTranslation();
-  const { isOnline, lastFailureCode } = useSyncStatus();
+  const { t } = useTranslation(['common', 'sync']);
+  const { isOnline, lastFailureCode, downloadProgress } = useSyncStatus();
   const syncNow = useSyncNow();
+  const ratio = downloadProgress ?? 0;
 
   if (isOnline && lastFailureCode === null) {
     return (
-      <Column testID="first-sync">
+      <Column testID="first-sync" gap="lg">
+        <Card gap="sm">
+          <Row gap="md" justify="space-between">
+            <Text variant="bodyStrong">{t('sync:download.first')}</Text>
+            <Text variant="smallStrong" tone="secondary" tabular>
+              {t('sync:download.percent', { percent: Math.floor(ratio * 100) })}
+            </Text>
+          </Row>
+          <ProgressBar label={t('sync:download.first')} ratio={ratio} />
+          <Text variant="small" tone="secondary">
+            {t('sync:download.firstMessage')}
+          </Text>
+        </Card>
         <Skeleton />
       </Column>
     );

@@ -1,24 +1,26 @@
-import type { IconName, Tone } from '@forecount/ui';
-import dayjs from 'dayjs';
+import type { IconName } from '@forecount/ui';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/formatting/useFormatters';
-import { useCurrentStation } from '@/workspace/useStations';
 import { useSyncStatus } from '@/workspace/useSyncStatus';
+
+import { useDisplayTimezone } from './useDisplayTimezone';
+import { useIsPushDelayed } from './useIsPushDelayed';
 
 interface SyncSummary {
   label: string;
   icon: IconName;
-  tone: Tone;
+  tone: 'warning' | 'accent' | 'positive';
 }
 
-/** Describes the sync status in one line. */
+/** Describes the sync status in one line. It does not change for a save that is sent at once. */
 export function useSyncSummary(): SyncSummary {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const station = useCurrentStation();
+  const timezone = useDisplayTimezone();
   const { isOnline, pendingCount, lastSyncAt, lastFailureCode } =
     useSyncStatus();
+  const isPushDelayed = useIsPushDelayed();
   const pendingSuffix =
     pendingCount > 0
       ? ` · ${t('syncStatus.pending', { count: pendingCount })}`
@@ -38,16 +40,14 @@ export function useSyncSummary(): SyncSummary {
       tone: 'warning',
     };
   }
-  if (pendingCount > 0 || lastSyncAt === null) {
+  if (isPushDelayed || lastSyncAt === null) {
     return {
-      label: t('syncStatus.syncing'),
+      label: t('syncStatus.syncing') + pendingSuffix,
       icon: 'cloud-sync-outline',
       tone: 'accent',
     };
   }
-  const time = station
-    ? formatTime(lastSyncAt, station.timezone)
-    : dayjs(lastSyncAt).format('HH:mm');
+  const time = formatTime(lastSyncAt, timezone);
   return {
     label: t('syncStatus.syncedAt', { time }),
     icon: 'cloud-check-outline',

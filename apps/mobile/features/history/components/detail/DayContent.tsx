@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openBalanceWizard } from '@/features/balance/balanceRoutes';
+import { LateEntryList } from '@/features/sync/components/LateEntryList';
 import { useBusinessDate } from '@/workspace/useBusinessDate';
 import { usePermission } from '@/workspace/useMember';
 
@@ -29,9 +30,10 @@ export function DayContent({ day }: { day: HistoryDay }): ReactNode {
 
   return (
     <Column gap="xl">
+      {detail.balance && <DetailTotals detail={detail} />}
+      <LateEntryList stationId={station.id} date={businessDate} />
       {detail.balance ? (
         <>
-          <DetailTotals detail={detail} />
           <SalesSections detail={detail} />
           <StockSections detail={detail} />
           <ExpensesSection detail={detail} />

@@ -1,0 +1,1 @@
+export { LateEntriesScreen as default } from '@/features/sync/screens/LateEntriesScreen';

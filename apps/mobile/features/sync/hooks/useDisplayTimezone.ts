@@ -1,0 +1,13 @@
+import { timezoneSchema } from '@forecount/domain';
+import { useCalendars } from 'expo-localization';
+
+import { useCurrentStation } from '@/workspace/useStations';
+
+/** Returns the current station's time zone, or the device's while there is no station. */
+export function useDisplayTimezone(): string {
+  const station = useCurrentStation();
+  const [calendar] = useCalendars();
+  return (
+    station?.timezone ?? timezoneSchema.catch('UTC').parse(calendar.timeZone)
+  );
+}
