@@ -22,10 +22,10 @@ function isPaidInCash(entry: { paymentMethod: PaymentMethod }): boolean {
   return entry.paymentMethod === 'cash';
 }
 
-/** Returns the terms of expected cash for the day, or for one shift when shiftId is given. */
+/** Returns the terms of expected cash for the day, one shift, or no shift when shiftId is null. */
 export function calculateCashBreakdown(
   entries: CashEntries,
-  shiftId?: string,
+  shiftId?: string | null,
 ): CashBreakdown {
   function sumEntries(candidates: readonly CashEntry[]): number {
     return calculateTotal(

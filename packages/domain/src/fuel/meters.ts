@@ -52,8 +52,16 @@ export function calculateMeterVolume({
   return normalizeDecimal(dispensedVolume.minus(testReturnVolume));
 }
 
-function calculateSegmentVolume(
-  reading: MeterReadingValues,
+/** Returns the volume sold since openingReading, across a rollover or a meter replacement. */
+export function calculateSegmentVolume(
+  reading: Pick<
+    MeterReadingValues,
+    | 'reading'
+    | 'testReturnVolume'
+    | 'meterModulus'
+    | 'replacedMeterReading'
+    | 'newMeterReading'
+  >,
   openingReading: string,
 ): string {
   const {

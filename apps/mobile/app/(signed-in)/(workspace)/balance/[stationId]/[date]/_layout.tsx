@@ -1,0 +1,1 @@
+export { WizardLayout as default } from '@/features/balance/screens/WizardLayout';

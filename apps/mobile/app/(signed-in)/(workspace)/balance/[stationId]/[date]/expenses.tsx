@@ -1,0 +1,1 @@
+export { ExpensesStepScreen as default } from '@/features/balance/screens/ExpensesStepScreen';

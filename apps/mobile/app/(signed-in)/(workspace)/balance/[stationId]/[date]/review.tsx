@@ -1,0 +1,1 @@
+export { ReviewStepScreen as default } from '@/features/balance/screens/ReviewStepScreen';

@@ -1,0 +1,1 @@
+export { SalesStepScreen as default } from '@/features/balance/screens/SalesStepScreen';

@@ -1,0 +1,1 @@
+export { StockStepScreen as default } from '@/features/balance/screens/StockStepScreen';

@@ -1,0 +1,85 @@
+import {
+  List,
+  SearchInput,
+  SectionHeader,
+  StateMessage,
+  type TableColumn,
+} from '@forecount/ui';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSyncNow } from '@/workspace/useSyncStatus';
+
+import type { ProductItem, ProductListState } from '../hooks/useProductList';
+import { useStepLayout } from '../hooks/useStepLayout';
+
+/** Keeps the row after the last visible one mounted, so that Next can focus it. */
+const DRAW_DISTANCE = 500;
+
+interface ProductListProps<Item extends ProductItem> {
+  state: ProductListState<Item>;
+  columns: readonly TableColumn[];
+  renderItem: (item: Item) => ReactNode;
+  /** Hidden during a search. */
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyState?: ReactElement;
+}
+
+export function ProductList<Item extends ProductItem>({
+  state: { listItems, isLong, searchText, setSearchText, setList },
+  columns,
+  renderItem,
+  header,
+  footer,
+  emptyState,
+}: ProductListProps<Item>): ReactNode {
+  const { t } = useTranslation(['balance', 'common']);
+  const { hasTable } = useStepLayout();
+  const syncNow = useSyncNow();
+  const isSearching = searchText !== '';
+  const noMatchState = (
+    <StateMessage
+      icon="magnify"
+      title={t('common:ui.noMatch')}
+      secondaryAction={{
+        label: t('clearSearch'),
+        onPress: () => setSearchText(''),
+      }}
+    />
+  );
+
+  return (
+    <>
+      {isLong && (
+        <SearchInput
+          label={t('searchProducts')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      )}
+      <List
+        ref={setList}
+        data={listItems}
+        appearance={hasTable ? 'card' : 'spaced'}
+        columns={columns}
+        drawDistance={DRAW_DISTANCE}
+        keyExtractor={(item) =>
+          typeof item === 'string' ? item : item.product.id
+        }
+        isSectionHeader={(item) => typeof item === 'string'}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <SectionHeader title={t(`common:productCategories.${item}`)} />
+          ) : (
+            renderItem(item)
+          )
+        }
+        onRefresh={syncNow}
+        ListHeaderComponent={isSearching ? undefined : header}
+        ListFooterComponent={footer}
+        ListEmptyComponent={isSearching ? noMatchState : emptyState}
+      />
+    </>
+  );
+}

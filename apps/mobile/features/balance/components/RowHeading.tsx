@@ -1,0 +1,40 @@
+import type { ProductCategory } from '@forecount/domain';
+import { Column, Row, Text } from '@forecount/ui';
+import type { ReactNode } from 'react';
+
+import { ProductIcon } from '@/components/ProductIcon';
+
+import { useStepLayout } from '../hooks/useStepLayout';
+
+interface RowHeadingProps {
+  category: ProductCategory;
+  title: string;
+  caption?: string;
+  trailing?: ReactNode;
+}
+
+/** The first cell of a table row, or the first line of a card. */
+export function RowHeading({
+  category,
+  title,
+  caption,
+  trailing,
+}: RowHeadingProps): ReactNode {
+  const { hasRowIcons } = useStepLayout();
+  return (
+    <Row gap="md">
+      {hasRowIcons && <ProductIcon category={category} />}
+      <Column flex={1}>
+        <Text variant="bodyStrong" numberOfLines={3}>
+          {title}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="small" tone="secondary" numberOfLines={3} tabular>
+            {caption}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}

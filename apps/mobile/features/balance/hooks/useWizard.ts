@@ -1,0 +1,25 @@
+import type { Member } from '@forecount/domain';
+import type { BalanceWorksheet } from '@forecount/offline-store';
+import { createContext } from 'react';
+
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+
+import type { InputContext } from '../models/inputContext';
+import type { StepName } from '../models/stepNames';
+import type { WizardLock } from '../models/wizardLock';
+import type { ShiftSelection } from '../shifts/useShiftSelection';
+
+export interface Wizard extends BalanceWorksheet, ShiftSelection {
+  member: Member;
+  /** When the records were read. */
+  readAt: Date;
+  lock: WizardLock | null;
+  inputContext: InputContext;
+  openStep: (stepName: StepName) => void;
+}
+
+export const WizardContext = createContext<Wizard | null>(null);
+
+export function useWizard(): Wizard {
+  return useRequiredContext(WizardContext, 'WizardContext');
+}

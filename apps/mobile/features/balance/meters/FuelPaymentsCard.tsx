@@ -1,0 +1,196 @@
+import {
+  Card,
+  Column,
+  Divider,
+  Grid,
+  IconButton,
+  InputError,
+  KeyValueRow,
+  Row,
+  Text,
+  type FocusOrder,
+} from '@forecount/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InlineLink } from '../components/InlineLink';
+import { AmountInput } from '../components/numberInputs';
+import { CreditCustomerLink } from '../credit/CreditCustomerLink';
+import { getRowValues } from '../draft/draftEntries';
+import {
+  useDraft,
+  useDraftEntry,
+  useDraftSelector,
+  useShowsErrors,
+} from '../draft/useDraft';
+import { useWizard } from '../hooks/useWizard';
+import { calculateFuelTotals, type SalesModel } from '../sales/salesModel';
+import {
+  createCustomerRowId,
+  parsePaymentRow,
+  type PaymentRow,
+} from './paymentRows';
+
+const MIN_INPUT_WIDTH = 180;
+
+interface FuelPaymentsCardProps {
+  model: SalesModel;
+  focusOrder: FocusOrder;
+}
+
+/** The non-cash parts of the metered sales. Cash is the remainder. */
+export function FuelPaymentsCard(props: FuelPaymentsCardProps): ReactNode {
+  const { t } = useTranslation(['balance', 'common']);
+  const { detail, isShiftReadOnly } = useWizard();
+  const { addRow } = useDraft();
+  const { paymentRows } = props.model;
+  const hasCustomers =
+    detail.station.enabledFeatures.includes('credit_customers');
+
+  function getTotalLabel({ paymentMethod }: PaymentRow): string {
+    return hasCustomers && paymentMethod === 'credit'
+      ? t('credit.unassigned')
+      : t(`common:paymentMethods.${paymentMethod}`);
+  }
+
+  return (
+    <Card title={t('fuelPayments.title')} testID="fuel-payments">
+      <Text variant="small" tone="secondary">
+        {t('fuelPayments.hint')}
+      </Text>
+      <Grid minColumnWidth={MIN_INPUT_WIDTH}>
+        {paymentRows
+          .filter((row) => row.isMethodTotal)
+          .map((row) => (
+            <PaymentInput
+              key={row.id}
+              {...props}
+              row={row}
+              label={getTotalLabel(row)}
+            />
+          ))}
+      </Grid>
+      {paymentRows
+        .filter((row) => !row.isMethodTotal)
+        .map((row, index) => (
+          <CustomerCreditRow
+            key={row.id}
+            {...props}
+            row={row}
+            label={t('credit.lineName', { number: index + 1 })}
+          />
+        ))}
+      {hasCustomers && !isShiftReadOnly && (
+        <InlineLink
+          icon="plus"
+          label={t('credit.addLine')}
+          onPress={() => addRow(createCustomerRowId())}
+        />
+      )}
+      <Divider />
+      <CashRemainder model={props.model} />
+    </Card>
+  );
+}
+
+interface PaymentRowProps extends FuelPaymentsCardProps {
+  row: PaymentRow;
+  label: string;
+}
+
+function PaymentInput({
+  model,
+  focusOrder,
+  row,
+  label,
+}: PaymentRowProps): ReactNode {
+  const { updateRow } = useDraft();
+  const entry = useDraftEntry(row.id);
+  const showsErrors = useShowsErrors();
+
+  return (
+    <AmountInput
+      {...focusOrder.getFocusProps(row.id)}
+      label={label}
+      disabled={row.isReadOnly}
+      value={getRowValues(row, entry).amount}
+      error={
+        showsErrors
+          ? parsePaymentRow(row, entry, model.context).error
+          : undefined
+      }
+      onChange={(amount) => updateRow(row, { amount })}
+    />
+  );
+}
+
+function CustomerCreditRow(props: PaymentRowProps): ReactNode {
+  const { model, row, label } = props;
+  const { t } = model.context;
+  const { updateRow, resetRow } = useDraft();
+  const payment = parsePaymentRow(row, useDraftEntry(row.id), model.context);
+  const { isReadOnly } = row;
+
+  return (
+    <>
+      <Row gap="sm" align="flex-end">
+        <Column flex={1}>
+          <PaymentInput {...props} />
+        </Column>
+        {!isReadOnly && (
+          <IconButton
+            icon="trash-can-outline"
+            tone="secondary"
+            label={t('sales.removeLine', { name: label })}
+            onPress={() =>
+              row.record ? updateRow(row, { amount: '' }) : resetRow(row.id)
+            }
+          />
+        )}
+      </Row>
+      <CreditCustomerLink
+        model={model}
+        row={row}
+        sale={payment}
+        lineName={label}
+        isReadOnly={isReadOnly}
+      />
+    </>
+  );
+}
+
+function CashRemainder({ model }: { model: SalesModel }): ReactNode {
+  const { t, formatters, currency } = model.context;
+  const showsErrors = useShowsErrors();
+  const { meteredAmount, cashAmount, hasReadings, isOverpaid } =
+    useDraftSelector((entries) => calculateFuelTotals(model, entries));
+
+  if (!hasReadings) {
+    return (
+      <Text variant="small" tone="secondary">
+        {t('fuelPayments.awaitingReadings')}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <KeyValueRow
+        label={t('fuelPayments.metered')}
+        value={formatters.formatAmount(meteredAmount, currency)}
+      />
+      <KeyValueRow
+        strong
+        label={t('fuelPayments.cash')}
+        tone={isOverpaid ? 'negative' : 'default'}
+        value={formatters.formatAmount(cashAmount, currency)}
+      />
+      {isOverpaid && showsErrors && (
+        <InputError
+          message={t('fuelPayments.overpaid', {
+            amount: formatters.formatCurrency(-cashAmount, currency),
+          })}
+        />
+      )}
+    </>
+  );
+}

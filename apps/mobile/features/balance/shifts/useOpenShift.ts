@@ -1,0 +1,32 @@
+import { buildBalanceEdit, createId } from '@forecount/domain';
+
+import { useSaveEdits } from '@/workspace/useSaveEdits';
+
+import { useWizard } from '../hooks/useWizard';
+
+/** Returns a function that opens a shift for the member and shows its sales. */
+export function useOpenShift(): () => Promise<void> {
+  const { detail, member, selectShift, openStep } = useWizard();
+  const { saveEdits } = useSaveEdits();
+
+  return async () => {
+    const recordId = createId();
+    const payload = {
+      balanceId: detail.balanceId,
+      userId: member.userId,
+      cashCounted: null,
+      currency: detail.station.currency,
+    };
+    const isSaved = await saveEdits(
+      [
+        buildBalanceEdit(detail.station.id, detail.businessDate),
+        { entity: 'shift', op: 'upsert', recordId, payload },
+      ],
+      { showsErrorToast: true },
+    );
+    if (isSaved) {
+      selectShift(recordId);
+      openStep('sales');
+    }
+  };
+}

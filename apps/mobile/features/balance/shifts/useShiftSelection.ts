@@ -1,0 +1,56 @@
+import {
+  hasPermission,
+  type BalanceDetail,
+  type Shift,
+} from '@forecount/domain';
+import { useState } from 'react';
+
+import { useMember } from '@/workspace/useMember';
+
+import {
+  canOpenShift,
+  findDefaultShift,
+  hasShiftSales,
+  isShiftOpen,
+} from './shiftRules';
+
+export interface ShiftSelection {
+  /** The shift that new entries belong to. */
+  shift: Shift | null;
+  shiftId: string | null;
+  /** True for a clerk who views another member's shift, or their own after handover. */
+  isShiftReadOnly: boolean;
+  /** True until the member opens a shift or chooses to work without one. */
+  needsShiftChoice: boolean;
+  selectShift: (shiftId: string | null) => void;
+}
+
+export function useShiftSelection(detail: BalanceDetail): ShiftSelection {
+  const member = useMember();
+  // Decided once, so a shift that syncs in never replaces the form that is being typed in.
+  const [selection, setSelection] = useState(() => {
+    const shiftId = findDefaultShift(detail.shifts, member)?.id ?? null;
+    const isDayWithoutShifts =
+      detail.shifts.length === 0 && hasShiftSales(detail, null);
+    return {
+      shiftId,
+      needsShiftChoice:
+        shiftId === null && canOpenShift(detail, member) && !isDayWithoutShifts,
+    };
+  });
+  const shift =
+    detail.shifts.find(({ id }) => id === selection.shiftId) ?? null;
+  const canEdit =
+    shift === null ||
+    hasPermission(member, 'edit_all_entries') ||
+    (shift.userId === member.userId && isShiftOpen(shift));
+
+  return {
+    shift,
+    shiftId: shift?.id ?? null,
+    isShiftReadOnly: !canEdit,
+    needsShiftChoice: selection.needsShiftChoice,
+    selectShift: (shiftId) =>
+      setSelection({ shiftId, needsShiftChoice: false }),
+  };
+}

@@ -1,0 +1,44 @@
+import type { StockReceipt } from '@forecount/domain';
+import { ListGroup, ListRow } from '@forecount/ui';
+import type { ReactNode } from 'react';
+
+import { useFormatters } from '@/formatting/useFormatters';
+
+import { PagedRows } from '../components/PagedRows';
+import { useWizard } from '../hooks/useWizard';
+
+/** The receipts that make up the day's received quantities. */
+export function StockReceipts({
+  onPress,
+}: {
+  onPress: (receipt: StockReceipt) => void;
+}): ReactNode {
+  const { detail, products, inputContext } = useWizard();
+  const { formatDate, formatQuantity } = useFormatters();
+
+  function renderReceipt(receipt: StockReceipt): ReactNode {
+    const product = products.find(({ id }) => id === receipt.productId);
+    return (
+      <ListRow
+        key={receipt.id}
+        icon="truck-outline"
+        title={product?.name ?? ''}
+        subtitle={[formatDate(receipt.date, 'short'), receipt.note]
+          .filter(Boolean)
+          .join(' · ')}
+        trailing={`+ ${formatQuantity(receipt.quantity, product?.unit)}`}
+        chevron
+        onPress={() => onPress(receipt)}
+      />
+    );
+  }
+
+  if (detail.stockReceipts.length === 0) {
+    return null;
+  }
+  return (
+    <ListGroup title={inputContext.t('stock.receipts')}>
+      <PagedRows items={detail.stockReceipts} renderItem={renderReceipt} />
+    </ListGroup>
+  );
+}

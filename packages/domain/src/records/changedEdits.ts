@@ -1,0 +1,37 @@
+import isEqual from 'fast-deep-equal';
+
+import type { RecordEdit } from '../sync/protocol';
+import type { PayloadByEntity, RecordByEntity } from './entities';
+import { extractPayload, type EditableEntity } from './payloads';
+
+interface FormRecord<E extends EditableEntity> {
+  entity: E;
+  recordId: string;
+  /** Null when the form leaves the record empty. */
+  payload: PayloadByEntity[E] | null;
+  storedRecord: RecordByEntity[E] | undefined;
+  /** The lastOpId of storedRecord when the user started to edit it. */
+  baseOpId: string | null | undefined;
+  currency: string;
+}
+
+/** Returns the one edit that turns storedRecord into payload, or none when they agree. */
+export function listChangedEdits<E extends EditableEntity>({
+  entity,
+  recordId,
+  payload,
+  storedRecord,
+  baseOpId,
+  currency,
+}: FormRecord<E>): RecordEdit[] {
+  const storedPayload = storedRecord
+    ? extractPayload(entity, storedRecord, currency)
+    : null;
+  if (isEqual(payload, storedPayload)) {
+    return [];
+  }
+  const target = { entity, recordId, baseOpId };
+  return payload === null
+    ? [{ ...target, op: 'delete' }]
+    : [{ ...target, op: 'upsert', payload } as RecordEdit];
+}
