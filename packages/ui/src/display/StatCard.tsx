@@ -11,7 +11,7 @@ import { Figure, type FigureProps } from './Figure';
 interface StatCardProps
   extends
     Omit<CardProps, 'action' | 'title'>,
-    Pick<FigureProps, 'tone' | 'unit' | 'value'> {
+    Pick<FigureProps, 'size' | 'tone' | 'unit' | 'value'> {
   label: string;
   badge?: BadgeProps;
   caption?: string;
@@ -22,6 +22,7 @@ export function StatCard({
   value,
   unit,
   tone,
+  size,
   badge,
   caption,
   children,
@@ -30,9 +31,13 @@ export function StatCard({
   return (
     <Card gap="sm" grow {...cardProps}>
       <Text variant="overline">{label}</Text>
-      <Figure value={value} unit={unit} tone={tone} />
+      <Figure value={value} unit={unit} tone={tone} size={size} />
       {Boolean(badge ?? caption) && (
-        <Row gap="sm" wrap style={{ minHeight: spacing.xl }}>
+        <Row
+          gap="sm"
+          wrap
+          style={{ alignContent: 'center', minHeight: spacing.xl }}
+        >
           {badge && <Badge {...badge} />}
           <TextSlot variant="caption" tone="secondary">
             {caption}
