@@ -5,6 +5,7 @@ import {
   buildProduct,
   buildSale,
   buildStation,
+  PRODUCT_ID,
   STATION_ID,
 } from '@forecount/domain/test/stationFixture';
 import { buildClosedDay } from '@forecount/offline-store/test/stationStore';
@@ -168,7 +169,7 @@ describe('the station list', () => {
   it.each([
     [/^Cash short by 400.00 MAD/, `/history/${STATION_ID}/2027-01-07`],
     [/^1 day without a balance/, `/balance/${STATION_ID}/2027-01-08/sales`],
-    [/^1 product running low/, '/products'],
+    [/^1 product running low/, `/products/${PRODUCT_ID}`],
   ])(
     'opens the screen that resolves %s',
     async (itemName, expectedPathname) => {

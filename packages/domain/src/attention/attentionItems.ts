@@ -4,23 +4,6 @@ import type { CumulativeVariance } from '../stock/cumulativeVariance';
 
 export const ATTENTION_DAY_COUNT = 30;
 
-/** Most serious first. */
-export const ATTENTION_TYPES = [
-  'cash_shortage',
-  'cumulative_variance',
-  'daily_variance',
-  'shift_shortage',
-  'missing_days',
-  'open_days',
-  'late_entries',
-  'low_stock',
-  'over_limit',
-  'overdue_debt',
-  'unassigned_credit',
-  'awaiting_approval',
-] as const;
-export type AttentionType = (typeof ATTENTION_TYPES)[number];
-
 export interface NamedRecord {
   id: string;
   name: string;
@@ -62,19 +45,48 @@ export type AttentionItem =
     }
   | { type: 'unassigned_credit'; amount: number };
 
+export type AttentionType = AttentionItem['type'];
+
+/** A lower rank is more serious. */
+const RANKS: Record<AttentionType, number> = {
+  cash_shortage: 1,
+  cumulative_variance: 1,
+  daily_variance: 2,
+  shift_shortage: 3,
+  missing_days: 4,
+  open_days: 5,
+  late_entries: 6,
+  low_stock: 7,
+  over_limit: 8,
+  overdue_debt: 9,
+  unassigned_credit: 10,
+  awaiting_approval: 11,
+};
+
 /** Returns the ATTENTION_DAY_COUNT days that end on today. */
 export function getAttentionRange(today: string): DateRange {
   return { fromDate: addDays(today, 1 - ATTENTION_DAY_COUNT), toDate: today };
 }
 
 function getRank(item: AttentionItem | undefined): number {
-  return item ? ATTENTION_TYPES.indexOf(item.type) : ATTENTION_TYPES.length;
+  return item ? RANKS[item.type] : Number.MAX_SAFE_INTEGER;
 }
 
+function getAmount(item: AttentionItem): number {
+  if (item.type === 'cumulative_variance') {
+    return Math.abs(item.largestVariance.varianceValue);
+  }
+  return 'amount' in item ? item.amount : 0;
+}
+
+/** Sorts one station's items by rank, then by descending amount. */
 export function sortAttentionItems(
   items: readonly AttentionItem[],
 ): AttentionItem[] {
-  return [...items].sort((first, second) => getRank(first) - getRank(second));
+  return [...items].sort(
+    (first, second) =>
+      getRank(first) - getRank(second) || getAmount(second) - getAmount(first),
+  );
 }
 
 /** Orders two sorted lists by their most serious item, then by descending length. */

@@ -1,9 +1,32 @@
-import { getAttentionRange, type AttentionItem } from '@forecount/domain';
-import { router } from 'expo-router';
+import {
+  getAttentionRange,
+  type AttentionItem,
+  type NamedRecord,
+} from '@forecount/domain';
+import { router, type Href } from 'expo-router';
 
 import { openBalanceWizard } from '@/features/balance/balanceRoutes';
+import {
+  openCustomer,
+  openUnassignedCredit,
+} from '@/features/customers/customerRoutes';
 import { openBalanceDetail } from '@/features/history/historyRoutes';
+import { openProductDetail } from '@/features/products/productRoutes';
 import { useSelectStation } from '@/workspace/useStations';
+
+/** Opens the detail of a single record, or listHref for several. */
+function openRecords(
+  records: readonly NamedRecord[],
+  openDetail: (recordId: string) => void,
+  listHref: Href,
+): void {
+  const [record] = records;
+  if (record && records.length === 1) {
+    openDetail(record.id);
+  } else {
+    router.navigate(listHref);
+  }
+}
 
 /** Returns a function that switches to the station and opens the screen that resolves an item. */
 export function useOpenAttentionItem(
@@ -31,11 +54,12 @@ export function useOpenAttentionItem(
       case 'late_entries':
         return router.push('/late-entries');
       case 'low_stock':
-        return router.navigate('/products');
+        return openRecords(item.records, openProductDetail, '/products');
       case 'over_limit':
       case 'overdue_debt':
+        return openRecords(item.records, openCustomer, '/customers');
       case 'unassigned_credit':
-        return router.navigate('/customers');
+        return openUnassignedCredit(stationId);
     }
   };
 }

@@ -1,8 +1,15 @@
 import type { Station } from '@forecount/domain';
 import type { Dashboard } from '@forecount/offline-store';
-import { Grid, SummaryLayout, useWidthClass } from '@forecount/ui';
+import {
+  Column,
+  Grid,
+  SummaryLayout,
+  useGutters,
+  useWidthClass,
+} from '@forecount/ui';
 import type { ReactNode } from 'react';
 
+import { TankGaugesCard } from '@/features/fuel/components/TankGaugesCard';
 import { usePermission } from '@/workspace/useMember';
 
 import { LowStockCard } from './LowStockCard';
@@ -21,6 +28,7 @@ export function DashboardDetails({
   dashboard,
 }: DashboardDetailsProps): ReactNode {
   const widthClass = useWidthClass();
+  const gap = useGutters().section;
   const canReadReports = usePermission('read_reports');
   const trendCard = canReadReports && (
     <SalesTrendCard station={station} days={dashboard.dailySales} />
@@ -32,29 +40,45 @@ export function DashboardDetails({
       overviews={dashboard.recentBalances}
     />
   );
+  const gaugesCard = <TankGaugesCard station={station} />;
 
   if (widthClass === 'compact') {
     return (
-      <>
+      <Column style={{ gap }}>
         {lowStockCard}
         <ShortcutButtons stationId={station.id} />
+        {gaugesCard}
         {trendCard}
         {recentCard}
+      </Column>
+    );
+  }
+  if (widthClass === 'expanded' && trendCard) {
+    return (
+      <>
+        <SummaryLayout
+          summaryWidth={340}
+          summary={
+            <>
+              {lowStockCard}
+              {recentCard}
+            </>
+          }
+        >
+          {trendCard}
+        </SummaryLayout>
+        {gaugesCard}
       </>
     );
   }
-  const listCards = (
-    <Grid minColumnWidth={280}>
-      {lowStockCard}
-      {recentCard}
-    </Grid>
-  );
-  if (!trendCard) {
-    return listCards;
-  }
   return (
-    <SummaryLayout summaryWidth={340} summary={listCards}>
+    <Column style={{ gap }}>
       {trendCard}
-    </SummaryLayout>
+      <Grid minColumnWidth={280}>
+        {lowStockCard}
+        {recentCard}
+      </Grid>
+      {gaugesCard}
+    </Column>
   );
 }

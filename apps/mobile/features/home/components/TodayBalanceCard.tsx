@@ -33,7 +33,8 @@ export function TodayBalanceCard({
   isReadable,
 }: TodayBalanceCardProps): ReactNode {
   const { t } = useTranslation('home');
-  const isCompact = useWidthClass() === 'compact';
+  const widthClass = useWidthClass();
+  const isCompact = widthClass === 'compact';
   const steps = useBalanceSteps(balance);
   const viewAction: Action = {
     label: t('today.view'),
@@ -63,7 +64,20 @@ export function TodayBalanceCard({
       </Card>
     );
   }
-  if (!isCompact) {
+  if (widthClass === 'medium') {
+    return (
+      <Card gap="xs">
+        <Row gap="md" justify="space-between" wrap>
+          {heading}
+          <Button {...action} trailingIcon="arrow-right" />
+        </Row>
+        <Column style={styles.steps}>
+          <StepIndicator steps={steps} />
+        </Column>
+      </Card>
+    );
+  }
+  if (widthClass === 'expanded') {
     return (
       <Card>
         <Row gap="lg" justify="space-between" wrap>

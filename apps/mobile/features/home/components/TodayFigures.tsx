@@ -39,7 +39,7 @@ export function TodayFigures({
 }: TodayFiguresProps): ReactNode {
   const { t } = useTranslation('home');
   const { formatAmount, formatDate, formatPercentChange } = useFormatters();
-  const isCompact = useWidthClass() === 'compact';
+  const widthClass = useWidthClass();
   const isDataComplete = useIsDataComplete();
   const { totalSales, totalExpenses, expenseCount, previousWeekSales } = totals;
   const netResult = calculateNetResult(totals);
@@ -62,13 +62,13 @@ export function TodayFigures({
     return {
       badge: {
         label: formatPercentChange(change),
-        tone: getSignTone(Number(change)),
+        tone: getSignTone(change),
       },
       caption: t('totals.comparison', { weekday }),
     };
   }
 
-  if (isCompact) {
+  if (widthClass === 'compact') {
     return (
       <StatCard
         variant="accent"
@@ -91,10 +91,12 @@ export function TodayFigures({
       </StatCard>
     );
   }
+  const size = widthClass === 'medium' ? 'medium' : 'large';
   return (
     <Grid minColumnWidth={200}>
       <StatCard
         testID="today-sales"
+        size={size}
         label={t('totals.sales')}
         value={formatAmount(totalSales, currency)}
         unit={currency}
@@ -102,6 +104,7 @@ export function TodayFigures({
       />
       <StatCard
         testID="today-expenses"
+        size={size}
         label={t('totals.expenses')}
         value={formatAmount(totalExpenses, currency)}
         unit={currency}
@@ -114,6 +117,7 @@ export function TodayFigures({
       />
       <StatCard
         testID="today-net-result"
+        size={size}
         label={t('totals.netResult')}
         value={formatAmount(netResult, currency)}
         unit={currency}

@@ -1,11 +1,12 @@
 import type { SetupStep } from '@forecount/offline-store';
 import { Button, Column, Text } from '@forecount/ui';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openBalanceWizard } from '@/features/balance/balanceRoutes';
 import { useSelectStation } from '@/workspace/useStations';
+
+import { useOpenProductSetup } from '../hooks/useOpenProductSetup';
 
 interface SetupPromptProps {
   stationId: string;
@@ -20,11 +21,12 @@ export function SetupPrompt({
 }: SetupPromptProps): ReactNode {
   const { t } = useTranslation('stations');
   const selectStation = useSelectStation();
+  const openProductSetup = useOpenProductSetup();
 
   function openStep(): void {
     selectStation(stationId);
     if (step === 'add_products') {
-      router.navigate('/products');
+      openProductSetup();
     } else {
       openBalanceWizard(stationId, today);
     }

@@ -205,6 +205,68 @@ describe('listAttentionItems', () => {
   });
 });
 
+describe('listAttentionItems with credit customers', () => {
+  const stationEdit = buildStation({ enabledFeatures: ['credit_customers'] });
+  const unassignedSaleEdits = [
+    buildDraft(MONDAY),
+    buildSale(MONDAY, { paymentMethod: 'credit' }),
+  ];
+
+  /** Builds a customer who buys 40,000 on credit on Monday. */
+  function buildDebt(creditLimit: number | null) {
+    const customer = buildUpsert('customer', {
+      stationId: STATION_ID,
+      name: 'Atlas Taxis',
+      note: '',
+      creditLimit,
+      archived: false,
+      currency: 'MAD',
+    });
+    const sale = buildSale(MONDAY, {
+      paymentMethod: 'credit',
+      customerId: customer.recordId,
+    });
+    return [stationEdit, customer, buildDraft(MONDAY), sale];
+  }
+
+  it.each([
+    [40_000, false],
+    [39_999, true],
+  ])(
+    'with a limit of %i, lists the customer as over it: %s',
+    async (creditLimit, expected) => {
+      const items = await listItems(MONDAY, ...buildDebt(creditLimit));
+
+      expect(items.some(({ type }) => type === 'over_limit')).toBe(expected);
+    },
+  );
+
+  it.each([
+    [89, false],
+    [91, true],
+  ])(
+    'after %i days, lists the debt as overdue: %s',
+    async (dayCount, expected) => {
+      const items = await listItems(
+        addDays(MONDAY, dayCount),
+        ...buildDebt(null),
+      );
+
+      expect(items.some(({ type }) => type === 'overdue_debt')).toBe(expected);
+    },
+  );
+
+  it('adds the credit sales that name no customer', async () => {
+    expect(
+      await listItems(MONDAY, stationEdit, ...unassignedSaleEdits),
+    ).toEqual([{ type: 'unassigned_credit', amount: 40_000 }]);
+  });
+
+  it('ignores unassigned credit while the feature is disabled', async () => {
+    expect(await listItems(MONDAY, ...unassignedSaleEdits)).toEqual([]);
+  });
+});
+
 describe('listStationOverviews', () => {
   it('lists the active stations, those that need attention first', async () => {
     const { store } = await openStationStore(
@@ -266,7 +328,9 @@ describe('cost of the overview queries', { timeout: 60_000 }, () => {
 
     expect(
       planSteps.filter((step) =>
-        /^SCAN (?!stations|memberships|json_each)/.test(step),
+        /^SCAN (?!stations|memberships|nozzles|products|customers|json_each)/.test(
+          step,
+        ),
       ),
     ).toEqual([]);
   });

@@ -18,6 +18,7 @@ import { listBalanceOverviews } from '../listBalanceOverviews';
 import { listOpenBalances } from '../listOpenBalances';
 import type { QueryContext } from '../queryContext';
 import { listCumulativeVariances } from '../reports';
+import { listCreditItems } from './listCreditItems';
 import { listLowStockProducts } from './listLowStockProducts';
 
 async function getBalanceHistory(
@@ -96,5 +97,6 @@ export async function listAttentionItems(
     ...listBalanceAttentionItems(history, member),
     ...(await listStockItems(context, stationId, today)),
     ...(await listLateEntryItems(context, stationId)),
+    ...(await listCreditItems(context, stationId, today)),
   ]);
 }
