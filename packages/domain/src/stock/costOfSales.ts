@@ -4,7 +4,7 @@ import { sortByKey } from '../collections';
 import { calculateLineAmount } from '../money/amounts';
 import { normalizeDecimal, sumDecimals } from '../money/decimals';
 
-/** One product's stock line on a balance. */
+/** One product's stock line on a balance. sold can include the following days up to the next cost entry. */
 export interface StockDay {
   date: string;
   opening: string;

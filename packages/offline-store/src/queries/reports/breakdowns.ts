@@ -10,6 +10,7 @@ import { balances } from '../../database/schema';
 import type { QueryContext } from '../queryContext';
 import { loadLiveRecords, type LiveRecords } from './loadLiveRecords';
 import { isClosedInPeriod, type ReportFilter } from './reportFilter';
+import { sumByDay, type DailyAmount } from './sumByDay';
 
 /** The lists of a balance's summary, and the field that identifies a row of each. */
 const KEY_FIELDS = {
@@ -31,12 +32,6 @@ export interface Breakdowns {
   salesByProduct: (BreakdownRow & { quantity: string })[];
   salesByPaymentMethod: BreakdownRow<PaymentMethod>[];
   expensesByCategory: BreakdownRow<ExpenseCategory>[];
-}
-
-export interface DailyAmount {
-  stationId: string;
-  date: string;
-  amount: number;
 }
 
 const amountTotal = sql<number>`sum(entry.value ->> 'amount')`;
@@ -134,7 +129,7 @@ export async function getBreakdowns(
   };
 }
 
-/** Lists the days behind some keys of a breakdown. A station and date can have several rows. */
+/** Adds up some keys of a breakdown for each station and date. */
 export async function listDailyAmounts(
   context: QueryContext,
   filter: ReportFilter,
@@ -154,5 +149,8 @@ export async function listDailyAmounts(
   const liveRows = listLiveRows(await loadLiveRecords(context, filter))[
     breakdown
   ];
-  return [...closedRows, ...liveRows.filter((row) => keys.includes(row.key))];
+  return [
+    ...closedRows,
+    ...sumByDay(liveRows.filter((row) => keys.includes(row.key))),
+  ];
 }

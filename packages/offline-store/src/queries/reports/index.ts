@@ -2,7 +2,6 @@ export {
   listDailyAmounts,
   type Breakdown,
   type BreakdownRow,
-  type DailyAmount,
 } from './breakdowns';
 export * from './getCashReport';
 export * from './getCostsOfSales';

@@ -5,12 +5,14 @@ import {
   type Product,
 } from '@forecount/domain';
 
-import { sumQuantity } from '../../database/columns';
-import { stockLines } from '../../database/schema';
-import { listProducts } from '../listProducts';
+import { and, between, eq, isNull } from 'drizzle-orm';
+
+import { isInList, sumQuantity } from '../../database/columns';
+import { products, stockLines } from '../../database/schema';
+import { listProducts, type ProductOverview } from '../listProducts';
 import type { QueryContext } from '../queryContext';
 import { listOpenBalanceDetails } from './listOpenBalanceDetails';
-import { isLineInReport, type ReportFilter } from './reportFilter';
+import { isOutsideOpenBalances, type ReportFilter } from './reportFilter';
 
 export interface ProductVariance extends CumulativeVariance {
   product: Product;
@@ -19,16 +21,27 @@ export interface ProductVariance extends CumulativeVariance {
 function sumClosedStockLines(
   { db }: QueryContext,
   filter: ReportFilter,
+  productIds: readonly string[],
 ): Promise<{ productId: string; sold: string; variance: string }[]> {
+  // A cross join fixes the loop order, so the lines arrive grouped and need no sort.
   return db
     .select({
-      productId: stockLines.productId,
+      productId: products.id,
       sold: sumQuantity(stockLines.sold),
       variance: sumQuantity(stockLines.variance),
     })
-    .from(stockLines)
-    .where(isLineInReport(stockLines, { ...filter, isClosedOnly: true }))
-    .groupBy(stockLines.productId);
+    .from(products)
+    .crossJoin(stockLines)
+    .where(
+      and(
+        isInList(products.id, productIds),
+        eq(stockLines.productId, products.id),
+        between(stockLines.date, filter.fromDate, filter.toDate),
+        isNull(stockLines.deletedAt),
+        isOutsideOpenBalances(stockLines.balanceId, filter),
+      ),
+    )
+    .groupBy(products.id);
 }
 
 /**
@@ -39,32 +52,33 @@ export async function listCumulativeVariances(
   context: QueryContext,
   filter: ReportFilter,
 ): Promise<ProductVariance[]> {
-  const openDetails = await listOpenBalanceDetails(context, filter);
-  const linesByProductId = groupItems(
-    [
-      ...(await sumClosedStockLines(context, filter)),
-      ...openDetails.flatMap((detail) => detail.stock),
-    ],
-    (line) => line.productId,
-  );
   const stations = await context.reader.findRecords('station', {
     type: 'ids',
     ids: [...filter.stationIds],
   });
-  const variances: ProductVariance[] = [];
-  for (const { id, varianceTolerancePct } of stations) {
-    for (const product of await listProducts(context, id, filter.toDate)) {
-      variances.push({
-        product,
-        ...calculateCumulativeVariance(
-          linesByProductId.get(product.id) ?? [],
-          product.effectivePrice,
-          varianceTolerancePct,
-        ),
-      });
-    }
+  const rows: { product: ProductOverview; tolerancePct: string }[] = [];
+  for (const { id, varianceTolerancePct: tolerancePct } of stations) {
+    const stationProducts = await listProducts(context, id, filter.toDate);
+    rows.push(...stationProducts.map((product) => ({ product, tolerancePct })));
   }
-  return variances
+  const productIds = rows.map(({ product }) => product.id);
+  const openDetails = await listOpenBalanceDetails(context, filter);
+  const linesByProductId = groupItems(
+    [
+      ...(await sumClosedStockLines(context, filter, productIds)),
+      ...openDetails.flatMap((detail) => detail.stock),
+    ],
+    (line) => line.productId,
+  );
+  return rows
+    .map(({ product, tolerancePct }) => ({
+      product,
+      ...calculateCumulativeVariance(
+        linesByProductId.get(product.id) ?? [],
+        product.effectivePrice,
+        tolerancePct,
+      ),
+    }))
     .filter((row) => row.sold !== '0' || row.variance !== '0')
     .sort(
       (first, second) =>

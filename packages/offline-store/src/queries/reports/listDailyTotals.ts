@@ -5,6 +5,7 @@ import { balances } from '../../database/schema';
 import type { QueryContext } from '../queryContext';
 import { loadLiveRecords, type LiveRecords } from './loadLiveRecords';
 import { isClosedInPeriod, type ReportFilter } from './reportFilter';
+import { sumByDay } from './sumByDay';
 
 export interface DailyTotals {
   stationId: string;
@@ -21,19 +22,16 @@ function listLiveTotals({
   openDetails,
   standaloneExpenses,
 }: LiveRecords): DailyTotals[] {
-  const standaloneTotals = new Map<string, DailyTotals>();
-  for (const { stationId, date, amount } of standaloneExpenses) {
-    const key = `${stationId}/${date}`;
-    standaloneTotals.set(key, {
-      stationId,
-      date,
+  const standaloneTotals = sumByDay(standaloneExpenses).map(
+    ({ amount, ...day }) => ({
+      ...day,
       status: null,
       totalSales: 0,
-      totalExpenses: amount + (standaloneTotals.get(key)?.totalExpenses ?? 0),
+      totalExpenses: amount,
       cashExpected: null,
       cashDeclared: null,
-    });
-  }
+    }),
+  );
   const openTotals = openDetails.map(
     ({ station, businessDate, balance, totals }) => ({
       stationId: station.id,
@@ -45,7 +43,7 @@ function listLiveTotals({
       cashDeclared: balance?.cashDeclared ?? null,
     }),
   );
-  return [...openTotals, ...standaloneTotals.values()];
+  return [...openTotals, ...standaloneTotals];
 }
 
 /** Lists one row per station and date with a balance or an expense, oldest first. */

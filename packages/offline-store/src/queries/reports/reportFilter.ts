@@ -50,14 +50,22 @@ export function isOpenInPeriod(filter: ReportFilter): SQL | undefined {
   return and(isBalanceInPeriod(filter), isOpenBalance);
 }
 
+export function isOutsideOpenBalances(
+  balanceId: SQLiteColumn,
+  filter: ReportFilter,
+): SQL {
+  return sql`${balanceId} not in (select ${balances.id} from ${balances} where ${isOpenInPeriod(filter)})`;
+}
+
 /** Matches the lines of the balances that filter includes. */
 export function isLineInReport(
   table: LineColumns,
   filter: ReportFilter,
 ): SQL | undefined {
-  const isNotOpen = sql`${table.balanceId} not in (select ${balances.id} from ${balances} where ${isOpenInPeriod(filter)})`;
   return and(
     isInPeriod(table, filter),
-    filter.isClosedOnly ? isNotOpen : undefined,
+    filter.isClosedOnly
+      ? isOutsideOpenBalances(table.balanceId, filter)
+      : undefined,
   );
 }
