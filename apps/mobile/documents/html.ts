@@ -6,6 +6,14 @@ export interface Html {
 /** A string is escaped. Null and false render nothing, as in JSX. */
 export type HtmlContent = Html | string | null | false | HtmlContent[];
 
+const ENTITIES: Record<string, string> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '"': '&quot;',
+  "'": '&#39;',
+};
+
 function renderContent(content: HtmlContent): string {
   if (content === null || content === false) {
     return '';
@@ -13,7 +21,7 @@ function renderContent(content: HtmlContent): string {
   if (typeof content === 'string') {
     return content.replace(
       /[&<>"']/g,
-      (character) => `&#${character.charCodeAt(0)};`,
+      (character) => ENTITIES[character] ?? character,
     );
   }
   return Array.isArray(content)

@@ -1,14 +1,123 @@
-import type { ReactNode } from 'react';
+import type { Station } from '@forecount/domain';
+import { getReport, REPORT_TOPICS } from '@forecount/offline-store';
+import { Button, IconButton, Skeleton, useWidthClass } from '@forecount/ui';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PermissionGuard } from '@/components/PermissionGuard';
+import { QueryBoundary } from '@/components/QueryBoundary';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { StationGuard } from '@/components/StationGuard';
+import { useFormatters } from '@/formatting/useFormatters';
+import { useBusinessDate } from '@/workspace/useBusinessDate';
+import { useCurrentStation, useStations } from '@/workspace/useStations';
+import { useStoreQuery } from '@/workspace/useStoreQuery';
+
+import { EmptyReport } from '../components/EmptyReport';
+import { ExportSheet } from '../components/ExportSheet';
+import { OpenBalanceSwitch } from '../components/OpenBalanceSwitch';
+import { ReportFilterBar } from '../components/ReportFilterBar';
+import { ReportSections } from '../components/ReportSections';
+import { parseReportSelection } from '../models/reportSelection';
 
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation();
+  const allStations = useStations({ includeArchived: true });
+  // Reports stay available when every station is archived.
+  const homeStation = useCurrentStation() ?? allStations[0];
+
   return (
     <PermissionGuard permission="read_reports">
-      <ScreenFrame title={t('navigation.reports')} />
+      <StationGuard title={t('navigation.reports')} stationId={homeStation?.id}>
+        {(station) => (
+          <ReportsContent homeStation={station} allStations={allStations} />
+        )}
+      </StationGuard>
     </PermissionGuard>
+  );
+}
+
+interface ReportsContentProps {
+  /** Its time zone decides which date is today. */
+  homeStation: Station;
+  allStations: Station[];
+}
+
+function ReportsContent({
+  homeStation,
+  allStations,
+}: ReportsContentProps): ReactNode {
+  const { t } = useTranslation(['reports', 'common']);
+  const { formatDateRange } = useFormatters();
+  const isCompact = useWidthClass() === 'compact';
+  const today = useBusinessDate(homeStation);
+  const selection = parseReportSelection(
+    useLocalSearchParams(),
+    allStations,
+    today,
+  );
+  const [isClosedOnly, setIsClosedOnly] = useState(false);
+  const [isExporting, setIsExporting] = useState(false);
+  const { range, stations } = selection;
+  const filter = {
+    ...range,
+    stationIds: stations.map(({ id }) => id),
+    isClosedOnly,
+  };
+  const query = useStoreQuery({
+    queryKey: ['report', filter],
+    topics: REPORT_TOPICS,
+    read: (context) => getReport(context, filter),
+    keepsPreviousData: true,
+  });
+  const ExportButton = isCompact ? IconButton : Button;
+
+  return (
+    <ScreenFrame
+      title={t('common:navigation.reports')}
+      eyebrow={isCompact ? undefined : formatDateRange(range)}
+      actions={
+        <ExportButton
+          variant="primary"
+          icon="tray-arrow-up"
+          label={t('export.action')}
+          disabled={!query.data?.days.length}
+          onPress={() => setIsExporting(true)}
+        />
+      }
+    >
+      <ReportFilterBar
+        selection={selection}
+        allStations={allStations}
+        today={today}
+      />
+      <QueryBoundary query={query} skeleton={<Skeleton variant="cards" />}>
+        {(report) =>
+          report.days.length === 0 ? (
+            <EmptyReport
+              report={report}
+              preset={selection.preset}
+              onIncludeOpen={() => setIsClosedOnly(false)}
+            />
+          ) : (
+            <ReportSections fullReport={report} allStations={allStations}>
+              <OpenBalanceSwitch
+                openBalanceCount={report.openBalanceCount}
+                isClosedOnly={isClosedOnly}
+                onChange={setIsClosedOnly}
+              />
+            </ReportSections>
+          )
+        }
+      </QueryBoundary>
+      {isExporting && (
+        <ExportSheet
+          stations={stations}
+          filter={filter}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
+    </ScreenFrame>
   );
 }

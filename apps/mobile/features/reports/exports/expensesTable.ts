@@ -1,0 +1,31 @@
+import { createAmountCell } from '@/documents/csv';
+
+import {
+  getShiftLabel,
+  translateColumns,
+  type ExportTable,
+} from './exportTable';
+
+export const expensesTable: ExportTable = {
+  entities: ['expense'],
+  buildHeader: (locale) =>
+    translateColumns(locale, [
+      'category',
+      'amount',
+      'note',
+      'paidFromDrawer',
+      'shift',
+      'enteredBy',
+    ]),
+  buildRows(day, context) {
+    const { t, getUserName, station } = context;
+    return day.expenses.map((expense) => [
+      t(`common:expenseCategories.${expense.category}`),
+      createAmountCell(expense.amount, station.currency),
+      expense.note,
+      t(expense.paidFromDrawer ? 'export.yes' : 'export.no'),
+      getShiftLabel(day, expense.shiftId, context),
+      getUserName(expense.createdBy),
+    ]);
+  },
+};
