@@ -9,7 +9,7 @@ export const PRINT_STYLE = `
 body {
   padding: 0 12mm;
   color: ${colors.text};
-  font: 8pt/1.3 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif;
+  font: 8pt/1.2 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif;
   font-variant-numeric: tabular-nums;
   overflow-wrap: anywhere;
   -webkit-print-color-adjust: exact;
@@ -26,7 +26,7 @@ h2, .eyebrow {
   letter-spacing: 0.06em; text-transform: uppercase; break-after: avoid;
 }
 .subtitle { font-size: 10pt; font-weight: 600; }
-section { margin-top: 4mm; }
+section { margin-top: 3.5mm; }
 .columns { display: flex; gap: 7mm; }
 .columns > div { flex: 1; min-width: 0; }
 .figures { display: flex; gap: 2mm; margin-top: 3mm; break-inside: avoid; }
@@ -35,7 +35,7 @@ section { margin-top: 4mm; }
 table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; }
 th, td {
-  padding: 0.6mm 0 0.6mm 3mm; border-bottom: 0.5pt solid ${colors.divider};
+  padding: 0.4mm 0 0.4mm 3mm; border-bottom: 0.5pt solid ${colors.divider};
   text-align: left; vertical-align: top;
 }
 th:first-child, td:first-child { padding-left: 0; }
@@ -44,7 +44,7 @@ th {
   font-size: 7pt; font-weight: 600; overflow-wrap: normal; vertical-align: bottom;
 }
 .numeric { text-align: right; }
-td.numeric { overflow-wrap: normal; }
+td.numeric { white-space: pre; }
 .total { break-before: avoid; }
 .total td { border-top: 1pt solid ${colors.text}; border-bottom: 0; font-weight: 700; }
 .secondary { color: ${colors.textSecondary}; }

@@ -85,7 +85,7 @@ export function renderCreditSaleSection(
     }));
   return (
     rows.length > 0 &&
-    renderTotalledSection(t('sheet.creditSales'), rows, context)
+    renderSection(t('sheet.creditSales'), renderAmountTable(rows, context))
   );
 }
 
@@ -104,6 +104,6 @@ export function renderCustomerPaymentSection(
   }));
   return (
     rows.length > 0 &&
-    renderTotalledSection(t('cash.customerPayments'), rows, context)
+    renderSection(t('cash.customerPayments'), renderAmountTable(rows, context))
   );
 }

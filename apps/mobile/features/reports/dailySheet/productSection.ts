@@ -62,7 +62,7 @@ export function renderProductSection(
       formatQuantity(sales?.quantity ?? '0'),
       formatOptionalQuantity(line?.closingCounted),
       line ? renderStockVariance(line, context) : '',
-      [...unitPrices].join(' / '),
+      [...unitPrices].join('\n'),
       formatAmount(sales?.amount ?? 0, currency),
     ];
   }
