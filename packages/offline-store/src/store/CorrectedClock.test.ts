@@ -64,3 +64,15 @@ it('gives an entry its real time on a device that is a year behind', async () =>
     { updatedAt: new Date(fixture.time.now).toISOString() },
   ]);
 });
+
+it('accepts an entry after the clock is reset to the past while offline', async () => {
+  const { device } = await setUpDevice();
+  device.hardware.clockErrorMs = -YEAR_MS;
+
+  await device.saveEdits(buildExpense(MONDAY));
+
+  expect(device.engine.getStatus()).toMatchObject({
+    pendingCount: 1,
+    isClockWrong: true,
+  });
+});

@@ -49,7 +49,10 @@ export class CorrectedClock {
     return Math.abs(this.getOffsetMs()) > CLOCK_TOLERANCE_MS;
   }
 
-  /** Returns 0 when the user has evidently set the clock since the measurement. */
+  /**
+   * Ignores the measured offset when the clock has evidently been set since. A
+   * clock that was reset to the past stays at the time of the measurement.
+   */
   private getOffsetMs(): number {
     const { clockOffsetMs, clockMeasuredAt } = this.getMeasurement();
     const deviceTime = this.getDeviceTime();
@@ -58,6 +61,9 @@ export class CorrectedClock {
     const wasSetForward =
       clockOffsetMs > MAX_AMBIGUOUS_OFFSET_MS &&
       deviceTime >= earliestPossibleTime;
+    if (wasSetBack && deviceTime < earliestPossibleTime) {
+      return clockMeasuredAt - deviceTime;
+    }
     return wasSetBack || wasSetForward ? 0 : clockOffsetMs;
   }
 }
