@@ -2,13 +2,16 @@ import {
   buildDraft,
   buildExpense,
   buildSale,
+  getBalanceId,
   MONDAY,
+  STATION_ID,
   TUESDAY,
 } from '@forecount/domain/test/stationFixture';
 import { expect, it } from 'vitest';
 
 import { buildClosedDay } from '../../test/stationStore';
 import { setUpDevice } from '../../test/syncFixture';
+import { storePulledRecords } from '../../test/testStore';
 
 it("deletes only a stub's content from a clerk's device", async () => {
   const drafts = [MONDAY, TUESDAY].flatMap((date) => [
@@ -67,4 +70,26 @@ it("deletes an expense that an edit moved out of the clerk's access", async () =
   await device.engine.syncNow();
 
   expect(await device.listRecords('expense')).toEqual([]);
+});
+
+it("deletes a stub's events before the clerk's membership has been pulled", async () => {
+  const { fixture } = await setUpDevice('owner', ...buildClosedDay(MONDAY));
+  const device = await fixture.openDevice('clerk');
+  await storePulledRecords(device.store, {
+    balanceEvent: fixture.listServerRecords('balanceEvent'),
+  });
+
+  await storePulledRecords(device.store, {
+    balance: [
+      {
+        id: getBalanceId(MONDAY),
+        stationId: STATION_ID,
+        businessDate: MONDAY,
+        status: 'closed',
+        version: 9,
+      },
+    ],
+  });
+
+  expect(await device.listRecords('balanceEvent')).toEqual([]);
 });

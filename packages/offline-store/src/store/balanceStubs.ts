@@ -2,13 +2,13 @@ import {
   BALANCE_CONTENT_ENTITIES,
   canReadRecord,
   type Balance,
+  type Member,
 } from '@forecount/domain';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { isInList } from '../database/columns';
 import { entityTables } from '../database/entityTables';
 import { balanceEvents, balances } from '../database/schema';
-import { getOwnMembership } from '../queries/getOwnMembership';
 import { deleteRecords } from './recordWrites';
 import type { Transaction } from './transaction';
 
@@ -39,7 +39,12 @@ export async function deleteStubContent(
     tx.changedTopics.add(entity);
   }
 
-  const member = await getOwnMembership(tx);
+  // Only a clerk receives stubs. Their membership row can be on a later page.
+  const member: Member = {
+    userId: tx.userId,
+    role: 'clerk',
+    stationIds: [...new Set(stubs.map(({ stationId }) => stationId))],
+  };
   const events = await tx.db
     .select()
     .from(balanceEvents)
@@ -47,7 +52,6 @@ export async function deleteStubContent(
   const unreadableIds = events
     .filter(
       (event) =>
-        member &&
         !canReadRecord('balanceEvent', event, { member, balancesById }),
     )
     .map(({ id }) => id);
