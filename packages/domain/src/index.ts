@@ -69,3 +69,4 @@ export * from './customers/creditAssignment';
 export * from './customers/creditLimit';
 export * from './fuel/cylinder';
 export * from './fuel/tankGauge';
+export * from './invites/inviteCodes';

@@ -34,6 +34,7 @@ it('returns one result per op and the server time', async () => {
 
   expect(body).toEqual({
     results: [{ opId: op.id, outcome: 'applied' }],
+    cursorSuffix: expect.any(String),
     serverTime: expect.any(String),
   });
 });

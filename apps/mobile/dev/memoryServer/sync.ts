@@ -2,6 +2,7 @@ import type { PullResponse } from '@forecount/api-client';
 import {
   applySyncOps,
   filterPulledChanges,
+  listFinalResults,
   loadSyncState,
   retainRemovedMemberOps,
   type Member,
@@ -10,13 +11,13 @@ import {
   type SyncOp,
 } from '@forecount/domain';
 
-import { assertRequest, HttpError } from './httpError';
+import { assertRequest } from './httpError';
 import type { MemberAccess, ServerState } from './ServerState';
 
 interface Cursor {
   changeNumber: number;
-  commitId: string;
   accessKey: string;
+  commitIds: string[];
 }
 
 function getAccessKey({ role, stationIds }: Member): string {
@@ -24,17 +25,21 @@ function getAccessKey({ role, stationIds }: Member): string {
 }
 
 function parseCursor(text: string): Cursor {
-  const [, changeNumber, commitId, accessKey] =
-    /^(\d+)\.(.+)\.(.+)$/.exec(text) ?? [];
-  assertRequest(changeNumber && commitId && accessKey, 400, 'invalid_cursor');
-  return { changeNumber: Number(changeNumber), commitId, accessKey };
+  const [, changeNumber, accessKey, commitIds] =
+    /^(\d+)\.([^.]+)\.(.+)$/.exec(text) ?? [];
+  assertRequest(changeNumber && accessKey && commitIds, 400, 'invalid_cursor');
+  return {
+    changeNumber: Number(changeNumber),
+    accessKey,
+    commitIds: commitIds.split('.'),
+  };
 }
 
 function findResetReason(
   cursor: Cursor,
   { organisation, member }: MemberAccess,
 ): ResetReason | undefined {
-  if (!organisation.commitIds.includes(cursor.commitId)) {
+  if (cursor.commitIds.some((id) => !organisation.commitIds.includes(id))) {
     return 'server_restored';
   }
   return cursor.accessKey === getAccessKey(member)
@@ -73,7 +78,7 @@ export function pullChanges(
   return {
     changes,
     revokedIds: Object.keys(revokedIds).length > 0 ? revokedIds : undefined,
-    cursor: [toChangeNumber, commitIds.at(-1), getAccessKey(member)].join('.'),
+    cursor: [toChangeNumber, getAccessKey(member), commitIds.at(-1)].join('.'),
     hasMore,
     progress: hasMore ? toChangeNumber / lastChangeNumber : undefined,
     resetReason,
@@ -95,22 +100,30 @@ export async function pushOps(
   );
   const records = await loadSyncState(organisation, newOps);
   const pushContext = { member, sentAt, serverTime: state.getTime() };
-  if (member.status !== 'active') {
-    organisation.storeRecords(
-      retainRemovedMemberOps(records, newOps, pushContext),
-    );
-    throw new HttpError(403, 'membership_removed');
+  const stationIds =
+    member.role === 'owner'
+      ? organisation.listRecords('station').map(({ id }) => id)
+      : member.stationIds;
+  const outcome =
+    member.status === 'active'
+      ? applySyncOps(records, newOps, pushContext)
+      : {
+          results: [],
+          changes: retainRemovedMemberOps(records, newOps, {
+            ...pushContext,
+            member: { ...member, stationIds },
+          }),
+        };
+  organisation.storeRecords(outcome.changes);
+  for (const result of listFinalResults(records, newOps, outcome)) {
+    resultsByOpId.set(result.opId, resultsByOpId.get(result.opId) ?? result);
   }
+  assertRequest(member.status === 'active', 403, 'membership_removed');
 
-  const { results, changes } = applySyncOps(records, newOps, pushContext);
-  organisation.storeRecords(changes);
-  const rejectionsByOpId = new Map<string, OpResult>();
-  for (const result of results) {
-    const target =
-      result.outcome === 'rejected' ? rejectionsByOpId : resultsByOpId;
-    target.set(result.opId, result);
-  }
+  const newResultsByOpId = new Map(
+    outcome.results.map((result) => [result.opId, result]),
+  );
   return opIds.flatMap(
-    (id) => resultsByOpId.get(id) ?? rejectionsByOpId.get(id) ?? [],
+    (id) => newResultsByOpId.get(id) ?? resultsByOpId.get(id) ?? [],
   );
 }

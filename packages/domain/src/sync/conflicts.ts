@@ -11,16 +11,12 @@ import {
 } from './entityRules';
 import { appendDerivedEvent } from './events';
 import { requireRecord } from './opChecks';
-import type { OpContext } from './opContext';
+import { isOpTimeUnknown, type OpContext } from './opContext';
 
-function isLaterEdit(
-  { op, opTime, sentAt }: OpContext,
-  storedUpdatedAt: string,
-): boolean {
-  // The device's clock was set back after the edit, so its real time is unknown.
-  const isCreatedAfterSending = Date.parse(op.createdAt) > sentAt.getTime();
+function isLaterEdit(context: OpContext, storedUpdatedAt: string): boolean {
   return (
-    !isCreatedAfterSending && Date.parse(opTime) > Date.parse(storedUpdatedAt)
+    !isOpTimeUnknown(context) &&
+    Date.parse(context.opTime) > Date.parse(storedUpdatedAt)
   );
 }
 

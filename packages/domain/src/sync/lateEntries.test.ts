@@ -169,3 +169,20 @@ describe('the ops of a removed member', () => {
     ).toEqual({});
   });
 });
+
+it('keeps a late entry open when an earlier edit of its record is applied', async () => {
+  const fixture = await StationFixture.create();
+  const sale = buildSale(TUESDAY);
+  await fixture.closeDay(TUESDAY);
+  await fixture.pushEdits([
+    buildSale(TUESDAY, { quantity: '41' }, sale.recordId),
+  ]);
+
+  await fixture.saveEdits([fixture.buildReopen(TUESDAY), sale], {
+    createdAt: new Date(SERVER_TIME.getTime() - 1000).toISOString(),
+  });
+
+  expect(fixture.listEvents('late_entry')).toMatchObject([
+    { resolvedAt: null },
+  ]);
+});

@@ -1,8 +1,10 @@
+import isEqual from 'fast-deep-equal';
+
 import type { BalanceEvent } from '../records/balanceEvent';
 import type { PushEntity } from '../records/entityNames';
 import { deriveEventId } from '../records/recordIds';
 import { buildEvent, type EventScope } from './events';
-import type { OpContext } from './opContext';
+import { isOpTimeUnknown, type OpContext } from './opContext';
 
 /** A rejected op's id is not stored, so it can recur on another record. */
 function deriveLateEntryId({ op }: OpContext): string {
@@ -30,6 +32,18 @@ export function findLateEntryOfOp(
   return listLateEntries(context).find(
     (event) =>
       event.lastOpId === opId || event.id === deriveLateEntryId(context),
+  );
+}
+
+/** Returns false for an edit with other values that was made before event, and so did not decide on it. */
+export function isLateEntryDecidedBy(
+  context: OpContext,
+  event: BalanceEvent,
+  payload: unknown,
+): boolean {
+  return (
+    isEqual(payload, event.lateEntry?.payload) ||
+    (!isOpTimeUnknown(context) && context.opTime >= event.occurredAt)
   );
 }
 

@@ -167,13 +167,9 @@ export async function buildLateEntryEdits(
     return [buildDismissalEdit(event)];
   }
   const closedBalances = await listBalancesToReopen(reader, event);
+  const change = payload ? { op: 'upsert', payload } : { op: 'delete' };
   // The payload is validated when the edit is applied.
-  const edit = {
-    entity,
-    recordId,
-    payload,
-    op: payload ? 'upsert' : 'delete',
-  } as RecordEdit;
+  const edit = { entity, recordId, ...change } as RecordEdit;
   // Discarding a draft is the one edit that does not resolve its own late entry.
   const isDiscard = entity === 'balance' && payload === null;
   return [

@@ -36,6 +36,11 @@ export function createOpContext(
   return { ...pushContext, records, op, opTime };
 }
 
+/** Returns true when the device's clock was set back after the edit, so opTime is only an upper bound. */
+export function isOpTimeUnknown({ op, sentAt }: OpContext): boolean {
+  return Date.parse(op.createdAt) > sentAt.getTime();
+}
+
 /** Returns the metadata of the op's record after the op is applied. */
 export function buildMetadata(
   { op, opTime, member }: OpContext,

@@ -13,7 +13,11 @@ import {
   type MergedEntity,
   type RecordChange,
 } from './entityRules';
-import { findOpenLateEntry, resolveLateEntry } from './lateEntries';
+import {
+  findOpenLateEntry,
+  isLateEntryDecidedBy,
+  resolveLateEntry,
+} from './lateEntries';
 import {
   assertPermission,
   assertValidPayload,
@@ -135,17 +139,17 @@ function checkBalancesOpen<E extends MergedEntity>(
 
 function storeChange<E extends MergedEntity>(
   rules: EntityRules<E>,
-  change: RecordChange<E>,
+  change: ValidatedChange<E>,
   context: OpContext,
 ): void {
-  const { storedRecord, record } = change;
+  const { storedRecord, record, payload } = change;
   const stationId = getStationId(record);
   const lateEntry = findOpenLateEntry(context);
   // A late entry that a manager applies still belongs to the member who typed it.
   const createdBy =
     storedRecord?.createdBy ?? lateEntry?.createdBy ?? record.createdBy;
   context.records.put(rules.entity, { ...record, createdBy });
-  if (lateEntry) {
+  if (lateEntry && isLateEntryDecidedBy(context, lateEntry, payload)) {
     resolveLateEntry(context, lateEntry);
   }
   if (rules.locksCurrency?.(record)) {

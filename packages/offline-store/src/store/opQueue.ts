@@ -94,9 +94,10 @@ export async function storePushResults(
 /** Ends the replay of acknowledged ops, and deletes the ops that are too old to resend. */
 export async function settleAcknowledgedOps(tx: Transaction): Promise<void> {
   const { db } = tx;
+  // The pull has just measured the clock, which can have been wrong at the push.
   await db
     .update(syncOps)
-    .set({ state: 'settled' })
+    .set({ state: 'settled', answeredAt: tx.clock.getTime().toISOString() })
     .where(eq(syncOps.state, 'acknowledged'));
   // The op of an unsent photo describes that photo in the list of failed entries.
   const unsentPhotoOpIds = db
@@ -110,6 +111,29 @@ export async function settleAcknowledgedOps(tx: Transaction): Promise<void> {
         eq(syncOps.state, 'settled'),
         lt(syncOps.answeredAt, getResendCutoff(tx)),
         notInArray(syncOps.id, unsentPhotoOpIds),
+      ),
+    );
+}
+
+/** Balance upserts never conflict, so a resent amount would overwrite a later one that was pushed first. */
+async function removeOutdatedCashDeclarations({
+  db,
+}: Transaction): Promise<void> {
+  const hasLaterDeclaration = sql`exists (
+    select 1 from ${syncOps} later
+    where later.record_id = ${syncOps.recordId}
+      and later.sequence > ${syncOps.sequence}
+      and later.state = 'pending'
+      and later.payload ->> 'cashDeclared' is not null
+  )`;
+  await db
+    .update(syncOps)
+    .set({ payload: sql`json_remove(${syncOps.payload}, '$.cashDeclared')` })
+    .where(
+      and(
+        eq(syncOps.state, 'pending'),
+        eq(syncOps.entity, 'balance'),
+        hasLaterDeclaration,
       ),
     );
 }
@@ -132,6 +156,7 @@ export async function requeueRecentWork(tx: Transaction): Promise<void> {
         or(isAcknowledged, hasMissingParent),
       ),
     );
+  await removeOutdatedCashDeclarations(tx);
   await updatePhotoStates(
     tx,
     gte(photos.answeredAt, cutoff),

@@ -1,4 +1,4 @@
-import { createId } from '@forecount/domain';
+import { buildBalanceEdit, createId } from '@forecount/domain';
 import {
   buildDraft,
   buildExpense,
@@ -113,6 +113,51 @@ describe('after a server restore', () => {
     await device.engine.syncNow();
 
     expect(fixture.listServerRecords('expense')).toHaveLength(1);
+  });
+
+  it('resends an op that was lost between its push and the pull', async () => {
+    const { fixture, device } = await setUpDevice();
+    const restoreBackup = fixture.createBackup();
+    await device.saveEdits(buildExpense(MONDAY));
+    device.interceptors.set('/sync/pull', (forward) => {
+      device.interceptors.clear();
+      restoreBackup();
+      return forward();
+    });
+
+    await device.engine.syncNow();
+
+    expect(fixture.listServerRecords('expense')).toHaveLength(1);
+  });
+
+  it('resends an op that was pushed just after the clock was set back', async () => {
+    const { fixture, device } = await setUpDevice();
+    const restoreBackup = fixture.createBackup();
+    device.hardware.clockErrorMs = -365 * DAY_MS;
+    await device.saveEdits(buildExpense(MONDAY));
+    await device.engine.syncNow();
+    restoreBackup();
+
+    await device.engine.syncNow();
+
+    expect(fixture.listServerRecords('expense')).toHaveLength(1);
+  });
+
+  it('keeps an unsent correction of the cash declared', async () => {
+    const { fixture, device } = await setUpDevice();
+    const declareCash = (cashDeclared: number) =>
+      device.saveEdits(buildBalanceEdit(STATION_ID, MONDAY, { cashDeclared }));
+    const restoreBackup = fixture.createBackup();
+    await declareCash(100);
+    await device.engine.syncNow();
+    await declareCash(200);
+    restoreBackup();
+
+    await device.engine.syncNow();
+
+    expect(fixture.listServerRecords('balance')).toMatchObject([
+      { cashDeclared: 200 },
+    ]);
   });
 
   it('resends nothing older than 30 days', async () => {

@@ -149,9 +149,13 @@ export class SyncEngine {
   private async runRound(): Promise<boolean> {
     this.isSyncing = true;
     this.publishStatus();
+    let cursorSuffix = '';
+    const hasPushed = await this.runStage('push', async () => {
+      cursorSuffix = await pushOps(this.context);
+    });
     const hasSucceeded =
-      (await this.runStage('push', () => pushOps(this.context))) &&
-      (await this.runStage('pull', () => this.runPull()));
+      hasPushed &&
+      (await this.runStage('pull', () => this.runPull(cursorSuffix)));
     if (hasSucceeded) {
       this.isServerReachable = true;
       this.lastFailureCode = null;
@@ -162,8 +166,8 @@ export class SyncEngine {
     return hasSucceeded;
   }
 
-  private async runPull(): Promise<void> {
-    const { hasRequeuedOps } = await pullChanges(this.context);
+  private async runPull(cursorSuffix: string): Promise<void> {
+    const { hasRequeuedOps } = await pullChanges(this.context, cursorSuffix);
     if (hasRequeuedOps) {
       void this.rounds.requestRun();
     }

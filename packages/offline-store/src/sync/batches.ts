@@ -1,12 +1,29 @@
-import { ApiError } from '@forecount/api-client';
+import {
+  ApiError,
+  NetworkError,
+  type PushResponse,
+} from '@forecount/api-client';
 import {
   MAX_PUSH_BYTE_COUNT,
-  type OpResult,
+  MAX_PUSH_OP_COUNT,
   type SyncOp,
 } from '@forecount/domain';
 
 import type { OpFailureCode, QueuedOp } from '../database/schema';
+import { incrementAttempts } from '../store/opQueue';
 import type { SyncContext } from './syncContext';
+
+const MIN_BATCH_OP_COUNT = 25;
+const BATCH_REDUCTION_FACTOR = 4;
+
+/** Shrinks after each timeout, so that a backlog still drains over a slow connection. */
+export function getMaxBatchOpCount(ops: readonly QueuedOp[]): number {
+  const attempts = ops.reduce((most, op) => Math.max(most, op.attempts), 0);
+  return Math.max(
+    MIN_BATCH_OP_COUNT,
+    Math.floor(MAX_PUSH_OP_COUNT / BATCH_REDUCTION_FACTOR ** attempts),
+  );
+}
 
 function convertToSyncOp({
   id,
@@ -52,14 +69,20 @@ export function splitIntoBatches(
 export async function requestPush(
   context: SyncContext,
   batch: readonly QueuedOp[],
-): Promise<OpResult[]> {
-  const { organisationId, clock } = context.store;
-  const { results } = await context.getApiClient().pushOps({
-    organisationId,
-    sentAt: new Date(clock.getDeviceTime()).toISOString(),
-    ops: batch.map(convertToSyncOp),
-  });
-  return results;
+): Promise<PushResponse> {
+  const { store } = context;
+  try {
+    return await context.getApiClient().pushOps({
+      organisationId: store.organisationId,
+      sentAt: new Date(store.clock.getDeviceTime()).toISOString(),
+      ops: batch.map(convertToSyncOp),
+    });
+  } catch (error) {
+    if (error instanceof NetworkError && error.reason === 'timeout') {
+      await store.write((tx) => incrementAttempts(tx, batch));
+    }
+    throw error;
+  }
 }
 
 export interface BatchHandlers {

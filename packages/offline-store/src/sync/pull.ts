@@ -67,12 +67,14 @@ function startPageRequest(
 /** Pulls until no page remains. hasRequeuedOps is true after a server restore. */
 export async function pullChanges(
   context: SyncContext,
+  cursorSuffix: string,
 ): Promise<{ hasRequeuedOps: boolean }> {
   const { store } = context;
+  const { cursor } = store.getSnapshot().syncState;
   let hasRequeuedOps = false;
   let request: PageRequest | null = startPageRequest(
     context,
-    store.getSnapshot().syncState.cursor,
+    cursor === null ? null : cursor + cursorSuffix,
   );
   while (request) {
     const { response } = request;

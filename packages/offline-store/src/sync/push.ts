@@ -1,27 +1,16 @@
-import { NetworkError, UnexpectedResponseError } from '@forecount/api-client';
-import { MAX_PUSH_OP_COUNT, type OpResult } from '@forecount/domain';
+import { UnexpectedResponseError } from '@forecount/api-client';
+import type { OpResult } from '@forecount/domain';
 
 import type { QueuedOp } from '../database/schema';
 import { listUnsettledOps } from '../store/localChanges';
+import { storePushResults, type AnsweredOp } from '../store/opQueue';
 import {
-  incrementAttempts,
-  storePushResults,
-  type AnsweredOp,
-} from '../store/opQueue';
-import { requestPush, sendWithBisection, splitIntoBatches } from './batches';
+  getMaxBatchOpCount,
+  requestPush,
+  sendWithBisection,
+  splitIntoBatches,
+} from './batches';
 import type { SyncContext } from './syncContext';
-
-const MIN_BATCH_OP_COUNT = 25;
-const BATCH_REDUCTION_FACTOR = 4;
-
-/** Shrinks after each timeout, so that a backlog still drains over a slow connection. */
-function getMaxBatchOpCount(ops: readonly QueuedOp[]): number {
-  const attempts = ops.reduce((most, op) => Math.max(most, op.attempts), 0);
-  return Math.max(
-    MIN_BATCH_OP_COUNT,
-    Math.floor(MAX_PUSH_OP_COUNT / BATCH_REDUCTION_FACTOR ** attempts),
-  );
-}
 
 function matchResults(
   batch: readonly QueuedOp[],
@@ -53,33 +42,24 @@ async function storeAnswers(
   }
 }
 
-async function pushBatch(
-  context: SyncContext,
-  batch: readonly QueuedOp[],
-): Promise<void> {
-  try {
-    await storeAnswers(
-      context,
-      matchResults(batch, await requestPush(context, batch)),
-    );
-  } catch (error) {
-    if (error instanceof NetworkError && error.reason === 'timeout') {
-      await context.store.write((tx) => incrementAttempts(tx, batch));
-    }
-    throw error;
-  }
-}
-
 /**
  * Sends the pending ops, and the acknowledged ops that no pull has confirmed.
  * The cursor predates those, so a restore that lost them would go undetected.
+ * Returns the cursor suffix by which the next pull detects the loss of this push.
  */
-export async function pushOps(context: SyncContext): Promise<void> {
+export async function pushOps(context: SyncContext): Promise<string> {
+  const cursorSuffixes: string[] = [];
   const ops = await context.store.read(listUnsettledOps);
   for (const batch of splitIntoBatches(ops, getMaxBatchOpCount(ops))) {
     await sendWithBisection(batch, {
-      sendBatch: (part) => pushBatch(context, part),
+      async sendBatch(part) {
+        const { results, cursorSuffix = '' } = await requestPush(context, part);
+        await storeAnswers(context, matchResults(part, results));
+        cursorSuffixes.push(cursorSuffix);
+      },
       handleRefusedOp: (op, code) => storeAnswers(context, [{ op, code }]),
     });
   }
+  // The first covers a restore between two batches, and the last one after them.
+  return [cursorSuffixes.shift(), cursorSuffixes.pop()].join('');
 }

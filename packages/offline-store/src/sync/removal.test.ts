@@ -1,8 +1,9 @@
+import { ApiError, NetworkError } from '@forecount/api-client';
 import { ENTITIES } from '@forecount/domain';
 import { buildExpense, MONDAY } from '@forecount/domain/test/stationFixture';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
-import { getLocalValue, StoreWipedError } from '..';
+import { getLocalValue, StoreWipedError, SyncEngine } from '..';
 import { failConnection, setUpDevice } from '../../test/syncFixture';
 import { storePulledRecords } from '../../test/testStore';
 
@@ -89,4 +90,35 @@ it('refuses a photo that arrives after the wipe', async () => {
   );
 
   expect(device.hardware.photoFiles.bytesByPhotoId.size).toBe(0);
+});
+
+it('sends smaller batches after timeouts', async () => {
+  const { device } = await setUpDevice('clerk');
+  await device.saveEdits(
+    ...Array.from({ length: 130 }, () => buildExpense(MONDAY)),
+  );
+  const removalError = new ApiError(403, {
+    code: 'membership_removed',
+    message: 'removed',
+  });
+  const onMembershipRemoved = vi.fn();
+  const engine = new SyncEngine({
+    onMembershipRemoved,
+    store: device.store,
+    apiClient: {
+      pushOps: ({ ops }) =>
+        Promise.reject(
+          ops.length > 125 ? new NetworkError('timeout') : removalError,
+        ),
+      pullChanges: vi.fn(),
+      uploadReceipt: vi.fn(),
+      downloadReceipt: vi.fn(),
+    },
+  });
+
+  for (let attempt = 0; attempt < 3; attempt += 1) {
+    await engine.syncNow();
+  }
+
+  expect(onMembershipRemoved).toHaveBeenCalledOnce();
 });

@@ -1,8 +1,11 @@
-import { MAX_PUSH_OP_COUNT } from '@forecount/domain';
-
 import { listPendingPhotos } from '../store/photoQueue';
 import { listUnappliedOps, wipeDatabase } from '../store/wipe';
-import { requestPush, sendWithBisection, splitIntoBatches } from './batches';
+import {
+  getMaxBatchOpCount,
+  requestPush,
+  sendWithBisection,
+  splitIntoBatches,
+} from './batches';
 import { hasErrorCode } from './failures';
 import { uploadPhoto } from './photoTransfers';
 import type { SyncContext } from './syncContext';
@@ -24,7 +27,7 @@ async function sendRemainingWork(
   afterSequence: number,
 ): Promise<number> {
   const ops = await context.store.read(listUnappliedOps, afterSequence);
-  for (const batch of splitIntoBatches(ops, MAX_PUSH_OP_COUNT)) {
+  for (const batch of splitIntoBatches(ops, getMaxBatchOpCount(ops))) {
     await sendWithBisection(batch, {
       sendBatch: (part) => awaitDelivery(requestPush(context, part)),
       handleRefusedOp: async (_op, code) =>

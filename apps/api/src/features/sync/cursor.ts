@@ -14,14 +14,22 @@ export interface Cursor {
   accessVersion: string;
 }
 
-const cursorPartsSchema = z.tuple([
-  z
-    .string()
-    .regex(/^\d{1,15}$/)
-    .transform(Number),
+export interface ReceivedCursor extends Cursor {
+  /** The commits of the device's pushes since the page was read. */
+  pushCommitIds: string[];
+}
+
+const cursorPartsSchema = z.tuple(
+  [
+    z
+      .string()
+      .regex(/^\d{1,15}$/)
+      .transform(Number),
+    idSchema,
+    z.string().length(ACCESS_VERSION_LENGTH),
+  ],
   idSchema,
-  z.string().length(ACCESS_VERSION_LENGTH),
-]);
+);
 
 /** Hashes the fields that decide what a member reads, so a team change keeps the version. */
 export function getAccessVersion({ userId, role, stationIds }: Member): string {
@@ -41,16 +49,22 @@ export function encodeCursor({
   ).toString('base64url');
 }
 
-export function decodeCursor(text: string): Cursor {
-  const result = cursorPartsSchema.safeParse(
-    Buffer.from(text, 'base64url').toString().split(':'),
-  );
+export function encodeCursorSuffix(pushCommitId: string): string {
+  return `.${pushCommitId}`;
+}
+
+export function decodeCursor(text: string): ReceivedCursor {
+  const [encodedCursor = '', ...suffixes] = text.split('.');
+  const result = cursorPartsSchema.safeParse([
+    ...Buffer.from(encodedCursor, 'base64url').toString().split(':'),
+    ...suffixes,
+  ]);
   if (!result.success) {
     throw new HttpError(
       'invalid_cursor',
       'query.since is not a cursor from a pull response',
     );
   }
-  const [changeNumber, commitId, accessVersion] = result.data;
-  return { changeNumber, commitId, accessVersion };
+  const [changeNumber, commitId, accessVersion, ...pushCommitIds] = result.data;
+  return { changeNumber, commitId, accessVersion, pushCommitIds };
 }

@@ -11,7 +11,7 @@ import {
   decodeCursor,
   encodeCursor,
   getAccessVersion,
-  type Cursor,
+  type ReceivedCursor,
 } from './cursor';
 import {
   findBalanceAccess,
@@ -47,9 +47,10 @@ interface Page extends PulledChanges {
 async function requirePullState(
   manager: EntityManager,
   memberKey: MemberKey,
-  cursor: Cursor | undefined,
+  cursor: ReceivedCursor | undefined,
 ): Promise<PullState> {
-  const state = await findPullState(manager, memberKey, cursor?.commitId);
+  const commitIds = cursor ? [cursor.commitId, ...cursor.pushCommitIds] : [];
+  const state = await findPullState(manager, memberKey, commitIds);
   if (state?.status !== 'active') {
     throw await createAccessError(
       manager,
@@ -62,10 +63,10 @@ async function requirePullState(
 
 /** server_restored comes first, because it also makes the device resend its ops. */
 function findResetReason(
-  cursor: Cursor,
+  cursor: ReceivedCursor,
   state: PullState,
 ): ResetReason | undefined {
-  if (!state.hasCursorCommit || cursor.changeNumber > state.lastChangeNumber) {
+  if (!state.hasCursorCommits || cursor.changeNumber > state.lastChangeNumber) {
     return 'server_restored';
   }
   return cursor.accessVersion === getAccessVersion(state)
@@ -92,7 +93,7 @@ async function readChanges(
 async function readIdlePage(
   manager: EntityManager,
   memberKey: MemberKey,
-  cursor: Cursor,
+  cursor: ReceivedCursor,
 ): Promise<Page | undefined> {
   const state = await requirePullState(manager, memberKey, cursor);
   if (
@@ -113,7 +114,7 @@ async function readIdlePage(
 function readPage(
   parentManager: EntityManager,
   memberKey: MemberKey,
-  cursor: Cursor | undefined,
+  cursor: ReceivedCursor | undefined,
 ): Promise<Page> {
   return parentManager.transaction('REPEATABLE READ', async (manager) => {
     const state = await requirePullState(manager, memberKey, cursor);

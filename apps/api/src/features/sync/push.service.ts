@@ -1,15 +1,25 @@
 import {
   applySyncOps,
+  listFinalResults,
   loadSyncState,
   retainRemovedMemberOps,
+  type Membership,
   type OpResult,
+  type PushContext,
   type SyncOp,
 } from '@forecount/domain';
+import type { EntityManager } from 'typeorm';
 
 import { requireRetainedMembership } from '../memberships/access';
 import { recordPhotoAttachments } from '../receipts/photoAttachments';
+import { encodeCursorSuffix } from './cursor';
+import { recordEntities } from './entities';
 import { findOpResults, storeOpResults } from './storage/opResults';
-import { runOrganisationTransaction } from './storage/organisationTransaction';
+import {
+  getLastCommitId,
+  runOrganisationTransaction,
+  type OrganisationTransaction,
+} from './storage/organisationTransaction';
 import type { PushResponse } from './sync.schemas';
 import { createAccessError, type SyncContext } from './syncAccess';
 
@@ -45,6 +55,55 @@ function orderResults(
   return ops.flatMap((op) => resultsByOpId.get(op.id) ?? []);
 }
 
+/** A line names only its balance, so its station is searched for among these. */
+async function listStationIds(
+  manager: EntityManager,
+  { organisationId, role, stationIds }: Membership,
+): Promise<string[]> {
+  if (role !== 'owner') {
+    return stationIds;
+  }
+  const stations = await manager.findBy(recordEntities.station, {
+    organisationId,
+  });
+  return stations.map(({ id }) => id);
+}
+
+/** Applies ops, or keeps them as late entries when their author has been removed. */
+async function processNewOps(
+  { manager, reader, writeRecords }: OrganisationTransaction,
+  ops: readonly SyncOp[],
+  pushContext: PushContext & { member: Membership },
+): Promise<OpResult[]> {
+  if (ops.length === 0) {
+    return [];
+  }
+  const { member } = pushContext;
+  await recordPhotoAttachments(manager, member, ops);
+  const state = await loadSyncState(reader, ops);
+  const outcome =
+    member.status === 'active'
+      ? applySyncOps(state, ops, pushContext)
+      : {
+          results: [],
+          changes: retainRemovedMemberOps(state, ops, {
+            ...pushContext,
+            member: {
+              userId: member.userId,
+              role: member.role,
+              stationIds: await listStationIds(manager, member),
+            },
+          }),
+        };
+  await writeRecords(outcome.changes);
+  await storeOpResults(
+    manager,
+    member.organisationId,
+    listFinalResults(state, ops, outcome),
+  );
+  return outcome.results;
+}
+
 export async function pushOps(
   { dataSource, getCurrentTime, userId }: SyncContext,
   { organisationId, sentAt, ops }: PushRequest,
@@ -52,10 +111,11 @@ export async function pushOps(
   // Read before the lock, or the wait would count as a clock difference.
   const serverTime = getCurrentTime();
 
-  const { status, results } = await runOrganisationTransaction(
+  const { status, results, commitId } = await runOrganisationTransaction(
     dataSource.manager,
     organisationId,
-    async ({ manager, reader, writeRecords }) => {
+    async (transaction) => {
+      const { manager } = transaction;
       const member = await requireRetainedMembership(
         manager,
         organisationId,
@@ -67,24 +127,15 @@ export async function pushOps(
         organisationId,
         ops.map(({ id }) => id),
       );
-      const newOps = selectNewOps(ops, storedResults);
-      if (newOps.length === 0) {
-        return { status: member.status, results: storedResults };
-      }
-
-      await recordPhotoAttachments(manager, member, newOps);
-      const state = await loadSyncState(reader, newOps);
-      const pushContext = { member, serverTime, sentAt };
-      if (member.status !== 'active') {
-        await writeRecords(retainRemovedMemberOps(state, newOps, pushContext));
-        return { status: member.status, results: [] };
-      }
-      const outcome = applySyncOps(state, newOps, pushContext);
-      await writeRecords(outcome.changes);
-      await storeOpResults(manager, organisationId, outcome.results);
+      const newResults = await processNewOps(
+        transaction,
+        selectNewOps(ops, storedResults),
+        { member, serverTime, sentAt },
+      );
       return {
         status: member.status,
-        results: [...storedResults, ...outcome.results],
+        results: [...storedResults, ...newResults],
+        commitId: await getLastCommitId(manager, organisationId),
       };
     },
   );
@@ -95,6 +146,7 @@ export async function pushOps(
   }
   return {
     results: orderResults(ops, results),
+    cursorSuffix: encodeCursorSuffix(commitId),
     serverTime: getCurrentTime().toISOString(),
   };
 }

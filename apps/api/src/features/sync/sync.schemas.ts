@@ -79,6 +79,10 @@ export const pushResponseSchema = z
     results: z
       .array(opResultSchema.meta({ id: 'OpResult' }))
       .meta({ description: 'One per op, in the order of the request.' }),
+    cursorSuffix: z.string().optional().meta({
+      description:
+        'Append it to `since` in the next pull, which then also detects a restore that lost this push.',
+    }),
     serverTime: instantSchema,
   })
   .meta({ id: 'PushResponse' });

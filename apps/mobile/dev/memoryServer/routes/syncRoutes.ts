@@ -32,6 +32,7 @@ export const syncRoutes: Routes = {
     const access = state.requireAnyAccess(organisationId, userId);
     return {
       results: await pushOps(state, access, ops, new Date(sentAt)),
+      cursorSuffix: `.${access.organisation.commitIds.at(-1)}`,
       serverTime: state.getTime().toISOString(),
     };
   },

@@ -12,6 +12,7 @@ export class OpResultEntity {
   @PrimaryColumn('uuid')
   opId: string;
 
+  /** "rejected" is stored only for a replaced late entry, whose code is balance_closed. */
   @Column('text')
-  outcome: 'applied' | 'superseded';
+  outcome: 'applied' | 'superseded' | 'rejected';
 }

@@ -85,6 +85,18 @@ export function runOrganisationTransaction<Result>(
   });
 }
 
+/** Call it inside runOrganisationTransaction, after the writes. */
+export async function getLastCommitId(
+  manager: EntityManager,
+  organisationId: string,
+): Promise<string> {
+  const [{ id }] = await manager.query<[{ id: string }]>(
+    'SELECT last_commit_id AS id FROM change_counters WHERE organisation_id = $1',
+    [organisationId],
+  );
+  return id;
+}
+
 /** Deletes every row of the organisation by cascade, and keeps only its id. */
 export async function deleteOrganisationData(
   manager: EntityManager,

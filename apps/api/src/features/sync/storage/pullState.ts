@@ -11,7 +11,7 @@ export interface PullState extends Member {
   status: Membership['status'];
   lastChangeNumber: number;
   lastCommitId: string;
-  hasCursorCommit: boolean;
+  hasCursorCommits: boolean;
   lastSyncedAt: Date | null;
 }
 
@@ -19,21 +19,21 @@ export interface PullState extends Member {
 export async function findPullState(
   manager: EntityManager,
   { organisationId, userId }: MemberKey,
-  cursorCommitId: string | undefined,
+  cursorCommitIds: string[],
 ): Promise<PullState | undefined> {
   const [state] = await manager.query<PullState[]>(
     `SELECT user_id AS "userId", role, station_ids AS "stationIds", status,
        last_change_number AS "lastChangeNumber",
        last_commit_id AS "lastCommitId",
        last_synced_at AS "lastSyncedAt",
-       EXISTS (
-         SELECT FROM commits WHERE organisation_id = $1 AND id = $3
-       ) AS "hasCursorCommit"
+       ARRAY(
+         SELECT id FROM commits WHERE organisation_id = $1 AND id = ANY($3)
+       ) @> $3 AS "hasCursorCommits"
      FROM memberships
      JOIN change_counters USING (organisation_id)
      LEFT JOIN member_syncs USING (organisation_id, user_id)
      WHERE organisation_id = $1 AND user_id = $2`,
-    [organisationId, userId, cursorCommitId ?? null],
+    [organisationId, userId, cursorCommitIds],
   );
   return state;
 }
