@@ -51,28 +51,32 @@ export function FailedEntryRow({
   }
 
   return (
-    <EntryRow
-      testID="failed-entry"
-      actions={
-        <>
-          <Button
-            variant="secondary"
-            label={t('failed.discard')}
-            onPress={() => setIsDiscarding(true)}
-          />
-          <Button
-            variant="tinted"
-            label={t('failed.retry')}
-            onPress={() => runAction(() => store.retryFailedOp(id))}
-          />
-        </>
-      }
-    >
-      <EntrySummary entry={entry} />
-      <Text variant="small" tone="negative">
-        {getReason()}
-      </Text>
-      {errorMessage !== null && <Banner tone="negative" title={errorMessage} />}
+    <>
+      <EntryRow
+        testID="failed-entry"
+        actions={
+          <>
+            <Button
+              variant="secondary"
+              label={t('failed.discard')}
+              onPress={() => setIsDiscarding(true)}
+            />
+            <Button
+              variant="tinted"
+              label={t('failed.retry')}
+              onPress={() => runAction(() => store.retryFailedOp(id))}
+            />
+          </>
+        }
+      >
+        <EntrySummary entry={entry} />
+        <Text variant="small" tone="negative">
+          {getReason()}
+        </Text>
+        {errorMessage !== null && (
+          <Banner tone="negative" title={errorMessage} />
+        )}
+      </EntryRow>
       {isDiscarding && (
         <ConfirmDialog
           destructive
@@ -92,6 +96,6 @@ export function FailedEntryRow({
           onCancel={() => setIsDiscarding(false)}
         />
       )}
-    </EntryRow>
+    </>
   );
 }

@@ -44,40 +44,44 @@ export function LateEntryRow({
       : [];
 
   return (
-    <EntryRow
-      testID="late-entry"
-      actions={
-        canDecide && (
-          <>
-            <Button
-              variant="secondary"
-              label={t('late.dismiss')}
-              onPress={() => setIsDismissing(true)}
-            />
-            <Button
-              variant="tinted"
-              label={t(
-                datesToReopen.length > 0 ? 'late.reopenAndApply' : 'late.apply',
-              )}
-              onPress={onApply}
-            />
-          </>
-        )
-      }
-    >
-      <EntrySummary entry={entry} showsScope={showsScope} />
-      <ValueChanges changes={changes} />
-      <Text variant="small" tone="secondary">
-        {t(`late.causes.${event.lateEntry.cause}`, {
-          name: getUserName(event.createdBy),
-          time: formatters.formatDateTime(event.occurredAt, station.timezone),
-        })}
-      </Text>
-      {!canDecide && (
+    <>
+      <EntryRow
+        testID="late-entry"
+        actions={
+          canDecide && (
+            <>
+              <Button
+                variant="secondary"
+                label={t('late.dismiss')}
+                onPress={() => setIsDismissing(true)}
+              />
+              <Button
+                variant="tinted"
+                label={t(
+                  datesToReopen.length > 0
+                    ? 'late.reopenAndApply'
+                    : 'late.apply',
+                )}
+                onPress={onApply}
+              />
+            </>
+          )
+        }
+      >
+        <EntrySummary entry={entry} showsScope={showsScope} />
+        <ValueChanges changes={changes} />
         <Text variant="small" tone="secondary">
-          {t('late.waitingForManager')}
+          {t(`late.causes.${event.lateEntry.cause}`, {
+            name: getUserName(event.createdBy),
+            time: formatters.formatDateTime(event.occurredAt, station.timezone),
+          })}
         </Text>
-      )}
+        {!canDecide && (
+          <Text variant="small" tone="secondary">
+            {t('late.waitingForManager')}
+          </Text>
+        )}
+      </EntryRow>
       {isDismissing && (
         <ConfirmDialog
           destructive
@@ -94,6 +98,6 @@ export function LateEntryRow({
           onCancel={() => setIsDismissing(false)}
         />
       )}
-    </EntryRow>
+    </>
   );
 }
