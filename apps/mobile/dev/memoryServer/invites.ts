@@ -1,18 +1,18 @@
 import type { InvitePreview } from '@forecount/api-client';
-import { sortByKey } from '@forecount/domain';
+import {
+  buildInviteCode,
+  normalizeInviteCode,
+  sortByKey,
+} from '@forecount/domain';
 
 import { HttpError } from './httpError';
 import type { ServerState, StoredInvite } from './ServerState';
 
-const CODE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY23456789';
-const CODE_LENGTH = 6;
 const MAX_WRONG_CODE_COUNT = 10;
 const WRONG_CODE_WINDOW_MS = 3_600_000;
 
 export function generateInviteCode(): string {
-  return Array.from({ length: CODE_LENGTH }, () =>
-    CODE_ALPHABET.charAt(Math.floor(Math.random() * CODE_ALPHABET.length)),
-  ).join('');
+  return buildInviteCode((length) => Math.floor(Math.random() * length));
 }
 
 /** Lists the invites that are not used, revoked or expired, newest first. */
@@ -43,7 +43,7 @@ export function requireInvite(
       retryAfterSeconds: Math.ceil(retryAfterMs / 1000),
     });
   }
-  const code = typedCode.toUpperCase().replace(/[^A-Z0-9]/g, '');
+  const code = normalizeInviteCode(typedCode);
   const invite = state.invites.find((candidate) => candidate.code === code);
   if (!invite) {
     state.wrongCodeTimesByUserId.set(userId, [...wrongCodeTimes, now]);

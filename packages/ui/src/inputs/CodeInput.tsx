@@ -10,6 +10,8 @@ interface CodeInputProps extends InputFrameProps {
   value: string;
   /** Receives at most six upper-case letters and digits. */
   onChange: (value: string) => void;
+  /** Replaces the default conversion of typed or pasted text to a code. */
+  parseText?: (text: string) => string;
   onSubmitEditing?: () => void;
   autoFocus?: boolean;
 }
@@ -26,6 +28,7 @@ function normalizeCode(text: string): string {
 export function CodeInput({
   value,
   onChange,
+  parseText = normalizeCode,
   onSubmitEditing,
   autoFocus,
   ...frameProps
@@ -64,7 +67,7 @@ export function CodeInput({
           autoFocus={autoFocus}
           returnKeyType="done"
           value={value}
-          onChangeText={(text) => onChange(normalizeCode(text))}
+          onChangeText={(text) => onChange(parseText(text))}
           onSubmitEditing={() => onSubmitEditing?.()}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -1,8 +1,12 @@
-import { idSchema, instantSchema, ROLES } from '@forecount/domain';
+import {
+  idSchema,
+  instantSchema,
+  normalizeInviteCode,
+  ROLES,
+} from '@forecount/domain';
 import { z } from 'zod';
 
 import { assignmentSchema } from '../memberships/memberships.schemas';
-import { normalizeInviteCode } from './inviteCodes';
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_CODE_INPUT_LENGTH = 64;
