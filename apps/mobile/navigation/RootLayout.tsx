@@ -13,6 +13,7 @@ import { AppearanceProvider } from '@/preferences/AppearanceProvider';
 import { loadPreferences } from '@/preferences/usePreferences';
 import { useServices } from '@/services/ServicesContext';
 import { SessionManager } from '@/session/SessionManager';
+import { usePendingWipes } from '@/session/usePendingWipes';
 import { SessionManagerContext, useSessionState } from '@/session/useSession';
 
 export function RootLayout(): ReactNode {
@@ -60,6 +61,8 @@ export function RootLayout(): ReactNode {
 
 function RootStack(): ReactNode {
   const isSignedIn = useSessionState((state) => state.apiClient !== null);
+  usePendingWipes();
+
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
       <Stack.Protected guard={isSignedIn} redirectTo="sign-in">

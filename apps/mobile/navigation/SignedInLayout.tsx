@@ -10,6 +10,8 @@ import {
 } from '@/session/useSession';
 import { FormerWorkspaces } from '@/workspace/FormerWorkspaces';
 
+import { usePendingInviteRedirect } from './usePendingInviteRedirect';
+
 export function SignedInLayout(): ReactNode {
   const { apiClient, stored } = useSessionState((state) => state);
   if (!apiClient || !stored.account) {
@@ -27,6 +29,7 @@ export function SignedInLayout(): ReactNode {
 function SignedInStack(): ReactNode {
   const { membership } = useSession();
   useAccountRefresh();
+  usePendingInviteRedirect();
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

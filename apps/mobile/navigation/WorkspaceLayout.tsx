@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { UnsentCountRecorder } from '@/session/UnsentCountRecorder';
 import { useSession } from '@/session/useSession';
 import { WorkspaceProvider } from '@/workspace/WorkspaceProvider';
 
@@ -12,6 +13,7 @@ export function WorkspaceLayout(): ReactNode {
   return (
     <WorkspaceProvider organisationId={membership.organisationId}>
       <Stack screenOptions={{ headerShown: false }} />
+      <UnsentCountRecorder />
     </WorkspaceProvider>
   );
 }

@@ -13,9 +13,13 @@ import type { DeviceServices } from '@/services/deviceServices';
 import { createServerQueryCache } from './serverQueryCache';
 import {
   applyAccount,
+  applyAccountDeletion,
   applyNewMembership,
+  applyOrganisationDeletion,
   applyRemoval,
+  applySignIn,
   EMPTY_STORED_SESSION,
+  type LocalOrganisation,
   type StoredSession,
 } from './sessionState';
 
@@ -35,6 +39,8 @@ export class SessionManager {
   }));
   readonly queryCache = createServerQueryCache();
   private readonly services: DeviceServices;
+  /** Set when a deleteAccount request got no response. A 401 then confirms the deletion. */
+  private unconfirmedDeletionUserId: string | null = null;
 
   constructor(services: DeviceServices) {
     this.services = services;
@@ -59,7 +65,7 @@ export class SessionManager {
     const { token, ...account } =
       await this.createClient(null).createSession(credential);
     await this.services.secureStorage.setItem(TOKEN_KEY, token);
-    await this.updateStored((stored) => applyAccount(stored, account));
+    await this.updateStored((stored) => applySignIn(stored, account));
     this.store.setState({ apiClient: this.createClient(token) });
   }
 
@@ -75,8 +81,13 @@ export class SessionManager {
 
   /** Handles a 401 that apiClient received, unless its session has ended already. */
   async expireSession(apiClient: ApiClient): Promise<void> {
-    if (this.store.getState().apiClient === apiClient) {
+    if (this.store.getState().apiClient !== apiClient) {
+      return;
+    }
+    if (this.unconfirmedDeletionUserId === null) {
       await this.endSession({ isExpired: true });
+    } else {
+      await this.recordAccountDeletion(this.unconfirmedDeletionUserId);
     }
   }
 
@@ -103,12 +114,58 @@ export class SessionManager {
     const account = await this.sendRequest((apiClient) =>
       apiClient.getAccount(),
     );
+    this.unconfirmedDeletionUserId = null;
     // A sign-out or membership change during the request is newer than the response.
     await this.updateStored((stored) =>
       stored.account === accountAtRequest
         ? applyAccount(stored, account)
         : stored,
     );
+  }
+
+  async renameUser(name: string): Promise<void> {
+    const account = await this.sendRequest((apiClient) =>
+      apiClient.updateAccount({ name }),
+    );
+    await this.updateStored((stored) =>
+      stored.account?.user.id === account.user.id
+        ? applyAccount(stored, account)
+        : stored,
+    );
+  }
+
+  /** Also schedules the wipe of the user's files, because no 403 can trigger it afterwards. */
+  async deleteAccount(userId: string): Promise<void> {
+    try {
+      await this.sendRequest((apiClient) => apiClient.deleteAccount());
+    } catch (error) {
+      if (!(error instanceof ApiError)) {
+        this.unconfirmedDeletionUserId = userId;
+      }
+      throw error;
+    }
+    await this.recordAccountDeletion(userId);
+  }
+
+  async deleteOrganisation(organisationId: string): Promise<void> {
+    await this.sendRequest((apiClient) =>
+      apiClient.deleteOrganisation(organisationId),
+    );
+    await this.queryCache.clear();
+    await this.updateStored((stored) =>
+      applyOrganisationDeletion(stored, organisationId),
+    );
+  }
+
+  recordWipe(wiped: LocalOrganisation): Promise<void> {
+    return this.updateStored((stored) => ({
+      ...stored,
+      pendingWipes: stored.pendingWipes.filter((local) => local !== wiped),
+    }));
+  }
+
+  setPendingInviteCode(pendingInviteCode: string | null): Promise<void> {
+    return this.updateStored((stored) => ({ ...stored, pendingInviteCode }));
   }
 
   /** Records a created or accepted membership and opens its organisation. */
@@ -126,8 +183,9 @@ export class SessionManager {
   }
 
   async recordRemoval(organisationId: string): Promise<void> {
-    await this.updateStored((stored) => applyRemoval(stored, organisationId));
+    // Cleared first: the render after the update registers the mounted queries again.
     await this.queryCache.clear();
+    await this.updateStored((stored) => applyRemoval(stored, organisationId));
   }
 
   dismissRemovalNotice(): Promise<void> {
@@ -146,11 +204,19 @@ export class SessionManager {
     });
   }
 
+  private async recordAccountDeletion(userId: string): Promise<void> {
+    await Promise.all([
+      this.endSession({ isExpired: false }),
+      this.updateStored((stored) => applyAccountDeletion(stored, userId)),
+    ]);
+  }
+
   private async endSession({
     isExpired,
   }: {
     isExpired: boolean;
   }): Promise<void> {
+    this.unconfirmedDeletionUserId = null;
     this.store.setState({ apiClient: null });
     await Promise.all([
       this.updateStored((stored) => ({

@@ -13,6 +13,10 @@ export interface StoredSession {
   selectedOrganisationId: string | null;
   /** Outlives sign-out, so a removal is still carried out at the next sign-in. */
   localOrganisations: LocalOrganisation[];
+  /** Deleted by the user, alone or with the account. Their files are still on this device. */
+  pendingWipes: LocalOrganisation[];
+  /** Opens Accept invite as soon as a user is signed in. */
+  pendingInviteCode: string | null;
   /** Set from a membership removal until the user dismisses its notice. */
   removedOrganisationName: string | null;
   /** True from a 401 until the next sign-in. */
@@ -23,6 +27,8 @@ export const EMPTY_STORED_SESSION: StoredSession = {
   account: null,
   selectedOrganisationId: null,
   localOrganisations: [],
+  pendingWipes: [],
+  pendingInviteCode: null,
   removedOrganisationName: null,
   isExpired: false,
 };
@@ -86,6 +92,18 @@ export function applyAccount(
   };
 }
 
+/** The code of an opened link takes precedence over an invite to the user's email. */
+export function applySignIn(
+  session: StoredSession,
+  account: Account,
+): StoredSession {
+  return {
+    ...applyAccount(session, account),
+    pendingInviteCode:
+      session.pendingInviteCode ?? account.pendingInvites[0]?.code ?? null,
+  };
+}
+
 export function applyRemoval(
   session: StoredSession,
   organisationId: string,
@@ -109,6 +127,42 @@ export function applyRemoval(
     },
     localOrganisations: localOrganisations.filter((local) => local !== removed),
     removedOrganisationName: removed.name,
+  };
+}
+
+function scheduleWipes(
+  session: StoredSession,
+  isDeleted: (local: LocalOrganisation) => boolean,
+): Pick<StoredSession, 'localOrganisations' | 'pendingWipes'> {
+  const { localOrganisations, pendingWipes } = session;
+  return {
+    localOrganisations: localOrganisations.filter((local) => !isDeleted(local)),
+    pendingWipes: [...pendingWipes, ...localOrganisations.filter(isDeleted)],
+  };
+}
+
+/** Also wipes the copies of this device's other users, which can never sync again. */
+export function applyOrganisationDeletion(
+  session: StoredSession,
+  organisationId: string,
+): StoredSession {
+  return {
+    ...applyRemoval(session, organisationId),
+    ...scheduleWipes(
+      session,
+      (local) => local.organisationId === organisationId,
+    ),
+    removedOrganisationName: null,
+  };
+}
+
+export function applyAccountDeletion(
+  session: StoredSession,
+  userId: string,
+): StoredSession {
+  return {
+    ...session,
+    ...scheduleWipes(session, (local) => local.userId === userId),
   };
 }
 

@@ -8,7 +8,7 @@ import { useSessionManager } from './useSession';
 
 type ServerRequest = (apiClient: ApiClient) => Promise<unknown>;
 
-interface ServerRequestResult {
+export interface ServerRequestResult {
   /** Resolves to false, and sets error, when request throws. Success refetches the server queries. */
   sendRequest: (request: ServerRequest) => Promise<boolean>;
   error: Error | null;

@@ -13,6 +13,11 @@ interface WorkspaceState {
 // Opening waits for this, so a database file never has two connections.
 let pendingCloses: Promise<unknown> = Promise.resolve();
 
+/** Resolves when every unmounted workspace has closed its database. */
+export async function waitForWorkspaceCloses(): Promise<void> {
+  await pendingCloses;
+}
+
 /** Keeps a workspace open and syncing while the calling component is mounted. */
 export function useOpenWorkspace(organisationId: string): WorkspaceState {
   const services = useServices();

@@ -52,3 +52,4 @@ export * from './queries/listFailedEntries';
 export * from './queries/listLateEntries';
 export * from './queries/syncNotices';
 export * from './queries/applyLateEntries';
+export * from './queries/listTeams';

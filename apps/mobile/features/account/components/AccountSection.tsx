@@ -1,36 +1,30 @@
-import { Avatar, ListGroup, ListRow } from '@forecount/ui';
+import { ListGroup, ListRow } from '@forecount/ui';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSession, useSessionManager } from '@/session/useSession';
-import { useMember, useOrganisationName } from '@/workspace/useMember';
+import { SignOutRow } from '@/features/sync/components/SignOutRow';
+
+import { OrganisationSection } from './OrganisationSection';
+import { ProfileRow } from './ProfileRow';
 
 export function AccountSection(): ReactNode {
-  const { t } = useTranslation(['account', 'common']);
-  const sessionManager = useSessionManager();
-  const { user } = useSession();
-  const { role } = useMember();
-  const organisationName = useOrganisationName();
-  const name = user.name ?? t('common:members.unnamed');
+  const { t } = useTranslation('account');
 
   return (
-    <ListGroup title={t('title')}>
-      <ListRow
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={user.email}
-      />
-      <ListRow
-        icon="domain"
-        title={organisationName}
-        subtitle={t(`common:roles.${role}`)}
-      />
-      <ListRow
-        icon="logout"
-        title={t('common:actions.signOut')}
-        destructive
-        onPress={() => sessionManager.signOut()}
-      />
-    </ListGroup>
+    <>
+      <OrganisationSection />
+      <ListGroup title={t('title')}>
+        <ProfileRow />
+        <SignOutRow />
+        <ListRow
+          icon="account-remove-outline"
+          title={t('deleteAccount.title')}
+          destructive
+          chevron
+          onPress={() => router.navigate('/delete-account')}
+        />
+      </ListGroup>
+    </>
   );
 }

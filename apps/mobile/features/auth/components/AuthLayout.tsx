@@ -16,6 +16,8 @@ const FORM_MAX_WIDTH = 420;
 interface AuthLayoutProps {
   title: string;
   subtitle: string;
+  /** Replaces the brand panel with a small logo in a compact window. */
+  hasLongForm?: boolean;
   children: ReactNode;
 }
 
@@ -23,19 +25,26 @@ interface AuthLayoutProps {
 export function AuthLayout({
   title,
   subtitle,
+  hasLongForm = false,
   children,
 }: AuthLayoutProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isTwoPane = useWidthClass() === 'expanded';
+  const widthClass = useWidthClass();
+  const isTwoPane = widthClass === 'expanded';
+  const hasBrandPanel = !hasLongForm || widthClass !== 'compact';
 
   return (
     <Screen>
       <View style={[styles.panes, isTwoPane && styles.sideBySide]}>
-        <View style={[styles.brand, isTwoPane && styles.half]}>
-          <Logo size={LOGO_SIZE} />
-          <Text variant="display">{t('appName')}</Text>
-        </View>
+        {hasBrandPanel ? (
+          <View style={[styles.brand, isTwoPane && styles.half]}>
+            <Logo size={LOGO_SIZE} />
+            <Text variant="display">{t('appName')}</Text>
+          </View>
+        ) : (
+          <Logo />
+        )}
         <Column
           align="center"
           justify="center"
