@@ -104,6 +104,12 @@ export function ActivityRow({
         <ListRow
           chevron
           title={formatDate(date)}
+          subtitle={
+            figures &&
+            t('detail.expected', {
+              quantity: formatQuantity(figures.expectedQuantity, unit),
+            })
+          }
           trailing={
             <BadgedFigure value={formatQuantity(closingCounted, unit)}>
               {figures ? (

@@ -48,7 +48,7 @@ export function CopyProductsSheet({
   initialSource,
   onClose,
 }: CopyProductsSheetProps): ReactNode {
-  const { t } = useTranslation('products');
+  const { t } = useTranslation(['products', 'common']);
   const { formatUnitPrice } = useFormatters();
   const priceSchema = useFieldSchemas().unitPrice(station.currency);
   const { saveEdits, errorMessage } = useSaveEdits();
@@ -199,7 +199,11 @@ export function CopyProductsSheet({
       scroll={false}
       title={t('copy.title')}
       subtitle={t('copy.subtitle')}
-      submitLabel={t('copy.submit', { count: selectedCount })}
+      submitLabel={
+        selectedCount === 0
+          ? t('common:actions.copy')
+          : t('copy.submit', { count: selectedCount })
+      }
       submitDisabled={selectedCount === 0}
       error={errorMessage}
       onClose={onClose}

@@ -1,9 +1,5 @@
-import {
-  parseTimeInput,
-  type PriceChange,
-  type Station,
-} from '@forecount/domain';
-import { FormSheet, Grid, Text, useAppForm } from '@forecount/ui';
+import { parseTimeInput, type Station } from '@forecount/domain';
+import { FormSheet, Grid, showToast, Text, useAppForm } from '@forecount/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -15,18 +11,17 @@ import { useSaveEdits } from '@/workspace/useSaveEdits';
 
 import type { PricedProduct } from '../hooks/useStationProducts';
 import { buildPriceChangeEdit } from '../models/priceEdits';
+import { PriceHistory } from './PriceHistory';
 
 interface PriceChangeSheetProps {
   station: Station;
   product: PricedProduct;
-  existingChanges: readonly PriceChange[];
   onClose: () => void;
 }
 
 export function PriceChangeSheet({
   station,
   product,
-  existingChanges,
   onClose,
 }: PriceChangeSheetProps): ReactNode {
   const { t } = useTranslation(['products', 'common']);
@@ -59,9 +54,10 @@ export function PriceChangeSheet({
       const values = { productId: product.id, ...schema.parse(value) };
       if (
         await saveEdits([
-          buildPriceChangeEdit(station, values, existingChanges),
+          buildPriceChangeEdit(station, values, product.priceChanges),
         ])
       ) {
+        showToast(t('prices.saved'));
         onClose();
       }
     },
@@ -110,6 +106,7 @@ export function PriceChangeSheet({
       <Text variant="small" tone="secondary">
         {t('prices.hint')}
       </Text>
+      <PriceHistory station={station} product={product} />
     </FormSheet>
   );
 }

@@ -18,7 +18,7 @@ import type { PricedProduct } from '../hooks/useStationProducts';
 import { buildProductUpdate } from '../models/productForm';
 import { ArchiveProductDialog } from './ArchiveProductDialog';
 import { HeaderAction } from './HeaderAction';
-import { PriceHistorySheet } from './PriceHistorySheet';
+import { PriceChangeSheet } from './PriceChangeSheet';
 import { ProductActivityList } from './ProductActivityList';
 import { ProductFigures } from './ProductFigures';
 import { ProductSettings, type ProductSetting } from './ProductSettings';
@@ -135,7 +135,7 @@ export function ProductDetail({
           onClose={sheetProps.onClose}
         />
       )}
-      {openSheet === 'prices' && <PriceHistorySheet {...sheetProps} />}
+      {openSheet === 'prices' && <PriceChangeSheet {...sheetProps} />}
       {openSheet === 'valuation' && <StockValuationSheet {...sheetProps} />}
       {openSheet === 'archive' && (
         <ArchiveProductDialog {...sheetProps} equipment={equipmentItems} />

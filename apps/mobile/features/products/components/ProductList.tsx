@@ -2,15 +2,19 @@ import {
   Chip,
   ChipRow,
   Column,
+  Divider,
   List,
   Row,
   SearchInput,
   SectionHeader,
   StateMessage,
+  TableHeader,
+  useGutters,
   useWidthClass,
+  type ListRef,
   type TableColumn,
 } from '@forecount/ui';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSyncNow } from '@/workspace/useSyncStatus';
@@ -21,6 +25,7 @@ import {
   filterProducts,
   PRODUCT_FILTERS,
   type ProductFilter,
+  type ProductListItem,
 } from '../models/productList';
 import { ProductRow } from './ProductRow';
 
@@ -35,7 +40,9 @@ export function ProductList({
 }: ProductListProps): ReactNode {
   const { t } = useTranslation(['products', 'common']);
   const widthClass = useWidthClass();
+  const gutters = useGutters();
   const syncNow = useSyncNow();
+  const listRef = useRef<ListRef<ProductListItem>>(null);
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<ProductFilter>('active');
   const isSearching = searchText.trim() !== '';
@@ -68,6 +75,11 @@ export function ProductList({
     },
   };
 
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   return (
     <>
       <Row gap="sm">
@@ -75,43 +87,53 @@ export function ProductList({
           <SearchInput
             label={t('search')}
             value={searchText}
-            onChange={setSearchText}
+            onChange={changeSearchText}
           />
         </Column>
         {widthClass === 'expanded' && chips}
       </Row>
       {widthClass !== 'expanded' && <ChipRow>{chips}</ChipRow>}
-      <List
-        key={filter}
-        data={items}
-        columns={columns}
-        keyExtractor={(item) => item.key}
-        isSectionHeader={(item) => item.type === 'category'}
-        onRefresh={syncNow}
-        renderItem={({ item }) =>
-          item.type === 'category' ? (
-            <SectionHeader
-              title={t(`common:productCategories.${item.key}`)}
-              trailing={String(item.productCount)}
+      <Column flex={1}>
+        {columns && items.length > 0 && (
+          <>
+            <Column style={{ paddingHorizontal: gutters.card }}>
+              <TableHeader columns={columns} />
+            </Column>
+            <Divider />
+          </>
+        )}
+        <List
+          key={filter}
+          ref={listRef}
+          data={items}
+          keyExtractor={(item) => item.key}
+          isSectionHeader={(item) => item.type === 'category'}
+          onRefresh={syncNow}
+          renderItem={({ item }) =>
+            item.type === 'category' ? (
+              <SectionHeader
+                title={t(`common:productCategories.${item.key}`)}
+                trailing={String(item.productCount)}
+              />
+            ) : (
+              <ProductRow
+                product={item.product}
+                currency={currency}
+                columns={columns}
+              />
+            )
+          }
+          ListEmptyComponent={
+            <StateMessage
+              icon={isSearching ? 'magnify' : 'package-variant-closed'}
+              title={t(`noMatch.${isSearching ? 'search' : filter}`)}
+              secondaryAction={
+                isSearching || filter !== 'active' ? resetAction : undefined
+              }
             />
-          ) : (
-            <ProductRow
-              product={item.product}
-              currency={currency}
-              columns={columns}
-            />
-          )
-        }
-        ListEmptyComponent={
-          <StateMessage
-            icon={isSearching ? 'magnify' : 'package-variant-closed'}
-            title={t(`noMatch.${isSearching ? 'search' : filter}`)}
-            secondaryAction={
-              isSearching || filter !== 'active' ? resetAction : undefined
-            }
-          />
-        }
-      />
+          }
+        />
+      </Column>
     </>
   );
 }

@@ -29,7 +29,8 @@ export function ProductSettings({
   const { t } = useTranslation(['products', 'common']);
   const { formatDate, formatUnitPrice } = useFormatters();
   const selectStation = useSelectStation();
-  const valuation = useStockValuations(product).data?.[0];
+  const { data: valuations } = useStockValuations(product);
+  const valuation = valuations?.[0];
   const valuationSummary = valuation
     ? t('cost.summary', {
         cost: formatUnitPrice(valuation.unitCost, station.currency),
@@ -60,7 +61,7 @@ export function ProductSettings({
           chevron
           icon="calculator-variant-outline"
           title={t('cost.title')}
-          subtitle={valuationSummary}
+          subtitle={valuations && valuationSummary}
           onPress={() => onOpen('valuation')}
         />
       )}

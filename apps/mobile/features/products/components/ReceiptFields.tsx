@@ -60,7 +60,7 @@ export const ReceiptFields = withForm({
             {(field) => (
               <field.NumberField
                 label={t('receipt.deliveryNoteQuantity')}
-                placeholder={t('optional')}
+                hint={t('optional')}
                 unit={unit}
               />
             )}

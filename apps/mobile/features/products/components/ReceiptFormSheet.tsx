@@ -162,7 +162,6 @@ export function ReceiptFormSheet({
             <field.NumberField
               label={t('receipt.unitCost')}
               hint={t('receipt.unitCostHint')}
-              placeholder={t('optional')}
               unit={
                 selectedProduct
                   ? `${station.currency} / ${selectedProduct.unit}`

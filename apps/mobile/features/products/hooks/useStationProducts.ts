@@ -1,6 +1,7 @@
 import {
   getPriceSchedule,
   groupItems,
+  type PriceChange,
   type PriceSchedule,
   type Station,
 } from '@forecount/domain';
@@ -16,7 +17,11 @@ import { useStoreQuery } from '@/workspace/useStoreQuery';
 
 import { useLocalDateTime } from './useLocalDateTime';
 
-export type PricedProduct = ProductOverview & PriceSchedule;
+export type PricedProduct = ProductOverview &
+  PriceSchedule & {
+    /** The changes from the last one before today on. */
+    priceChanges: PriceChange[];
+  };
 
 export const STOCK_ON_HAND_TOPICS: readonly ChangeTopic[] = [
   'product',
@@ -43,14 +48,14 @@ export function useStationProducts(
         await listCurrentPriceChanges(context, station.id, now.date),
         (change) => change.productId,
       );
-      return products.map((product) => ({
-        ...product,
-        ...getPriceSchedule(
-          product,
-          changesByProductId.get(product.id) ?? [],
-          now,
-        ),
-      }));
+      return products.map((product) => {
+        const priceChanges = changesByProductId.get(product.id) ?? [];
+        return {
+          ...product,
+          ...getPriceSchedule(product, priceChanges, now),
+          priceChanges,
+        };
+      });
     },
     keepsPreviousData: true,
   });

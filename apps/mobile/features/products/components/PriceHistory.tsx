@@ -7,12 +7,13 @@ import { listPriceHistory } from '@forecount/offline-store';
 import {
   Badge,
   Button,
+  Column,
   ConfirmDialog,
-  Divider,
+  DividedRows,
   IconButton,
-  List,
   ListRow,
-  Sheet,
+  SectionHeader,
+  Skeleton,
 } from '@forecount/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,28 +26,26 @@ import { useStoreQuery } from '@/workspace/useStoreQuery';
 import { useLocalDateTime } from '../hooks/useLocalDateTime';
 import { usePriceLabels } from '../hooks/usePriceLabels';
 import type { PricedProduct } from '../hooks/useStationProducts';
-import { PriceChangeSheet } from './PriceChangeSheet';
 
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 10;
 
-interface PriceHistorySheetProps {
+interface PriceHistoryProps {
   station: Station;
   product: PricedProduct;
   onClose: () => void;
 }
 
-export function PriceHistorySheet({
+export function PriceHistory({
   station,
   product,
   onClose,
-}: PriceHistorySheetProps): ReactNode {
+}: PriceHistoryProps): ReactNode {
   const { t } = useTranslation('products');
   const { formatUnitPrice } = useFormatters();
   const { formatEffectiveDate } = usePriceLabels(station.currency);
   const now = useLocalDateTime(station);
   const { saveEdits, errorMessage } = useSaveEdits();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const [isAdding, setIsAdding] = useState(false);
   const [changeToCancel, setChangeToCancel] = useState<PriceChange | null>(
     null,
   );
@@ -56,8 +55,6 @@ export function PriceHistorySheet({
     read: (context) => listPriceHistory(context, product, limit),
     keepsPreviousData: true,
   });
-  const changes = query.data ?? [];
-  const hasNextPage = changes.length === limit;
   const currentBadge = <Badge label={t('prices.current')} tone="positive" />;
 
   function formatProductPrice(unitPrice: string): string {
@@ -81,6 +78,7 @@ export function PriceHistorySheet({
     if (!isPriceChangeScheduled(change, now)) {
       return (
         <ListRow
+          key={change.id}
           {...texts}
           trailing={change.id === product.currentChange?.id && currentBadge}
         />
@@ -88,6 +86,7 @@ export function PriceHistorySheet({
     }
     return (
       <ListRow
+        key={change.id}
         {...texts}
         trailing={
           <Badge
@@ -109,54 +108,28 @@ export function PriceHistorySheet({
   }
 
   return (
-    <Sheet
-      scroll={false}
-      title={t('prices.title')}
-      subtitle={product.name}
-      footer={
-        <Button
-          icon="plus"
-          label={t('prices.change')}
-          onPress={() => setIsAdding(true)}
-        />
-      }
-      onClose={onClose}
-    >
-      <QueryBoundary query={query}>
-        {() => (
-          <List
-            appearance="plain"
-            data={changes}
-            keyExtractor={(change) => change.id}
-            renderItem={({ item }) => (
-              <>
-                {renderChange(item)}
-                <Divider />
-              </>
+    <Column gap="xs">
+      <SectionHeader title={t('prices.history')} />
+      <QueryBoundary query={query} skeleton={<Skeleton count={1} />}>
+        {(changes) => (
+          <DividedRows>
+            {changes.map(renderChange)}
+            {changes.length === limit || query.isPlaceholderData ? (
+              <Button
+                variant="link"
+                label={t('prices.showMore')}
+                onPress={() => setLimit(limit + PAGE_SIZE)}
+              />
+            ) : (
+              <ListRow
+                title={formatProductPrice(product.unitPrice)}
+                subtitle={t('prices.initial')}
+                trailing={!product.currentChange && currentBadge}
+              />
             )}
-            onEndReached={
-              hasNextPage ? () => setLimit(limit + PAGE_SIZE) : undefined
-            }
-            ListFooterComponent={
-              hasNextPage || query.isPlaceholderData ? null : (
-                <ListRow
-                  title={formatProductPrice(product.unitPrice)}
-                  subtitle={t('prices.initial')}
-                  trailing={!product.currentChange && currentBadge}
-                />
-              )
-            }
-          />
+          </DividedRows>
         )}
       </QueryBoundary>
-      {isAdding && (
-        <PriceChangeSheet
-          station={station}
-          product={product}
-          existingChanges={changes}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
       {changeToCancel && isPriceChangeScheduled(changeToCancel, now) && (
         <ConfirmDialog
           destructive
@@ -172,6 +145,6 @@ export function PriceHistorySheet({
           onCancel={() => setChangeToCancel(null)}
         />
       )}
-    </Sheet>
+    </Column>
   );
 }
