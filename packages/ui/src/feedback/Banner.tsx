@@ -53,7 +53,10 @@ export function Banner({
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={19} tone={tone} />
       <Row flex={1} gap="md" wrap>
-        <Column gap="xs" style={styles.texts}>
+        <Column
+          gap="xs"
+          style={[styles.texts, Boolean(message) && styles.textsWithMessage]}
+        >
           <Text variant="smallStrong" tone={tone}>
             {title}
           </Text>
@@ -89,6 +92,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   texts: { flexBasis: '55%', flexGrow: 1 },
+  // On a phone, the actions wrap below a message instead of narrowing it.
+  textsWithMessage: { flexBasis: 280, flexShrink: 1 },
   actions: { columnGap: spacing.xl, marginVertical: -14, maxWidth: '100%' },
   dismissButton: {
     alignSelf: 'center',
