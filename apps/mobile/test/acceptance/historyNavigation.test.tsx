@@ -8,14 +8,13 @@ import { buildClosedDay } from '@forecount/offline-store/test/stationStore';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp, TODAY } from '@/test/renderApp';
-import type { WindowName } from '@/test/TestApp';
+import type { TestApp, WindowName } from '@/test/TestApp';
 import { pressButton, pressOption, selectOption } from '@/test/userActions';
 
 const CLOSED_DATES = listDates({
-  fromDate: '2026-11-25',
+  fromDate: '2026-11-01',
   toDate: '2027-01-08',
 });
-const SCROLL_OFFSET = 2200;
 
 /** The list mounts only the rows near its scroll position. */
 function listMountedRows() {
@@ -23,6 +22,19 @@ function listMountedRows() {
     .getAllByRole('radio')
     .map((row) => String(row.props.accessibilityLabel))
     .sort();
+}
+
+/** In tests, each row is 100 high. */
+async function scrollList(app: TestApp, offset: number) {
+  await fireEvent.scroll(screen.getByTestId('history-list'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: offset },
+      contentSize: { width: 400, height: 6400 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+  await app.advanceTime(500);
+  await app.waitUntilIdle();
 }
 
 async function openScrolledHistory(window: WindowName) {
@@ -39,14 +51,7 @@ async function openScrolledHistory(window: WindowName) {
   });
   await selectOption('Status: All statuses', 'Closed');
   await app.waitUntilIdle();
-  await fireEvent.scroll(screen.getByTestId('history-list'), {
-    nativeEvent: {
-      contentOffset: { x: 0, y: SCROLL_OFFSET },
-      contentSize: { width: 400, height: 4800 },
-      layoutMeasurement: { width: 400, height: 900 },
-    },
-  });
-  await app.advanceTime(500);
+  await scrollList(app, 2200);
   return app;
 }
 
@@ -89,4 +94,11 @@ test('8. a rotation keeps the filter, scroll position and selection', async () =
     screen.getByRole('button', { name: 'Status: Closed' }),
   ).toBeOnTheScreen();
   expect(listMountedRows()).toEqual(mountedRows);
+});
+
+test('scrolling to the end of a page loads older balances', async () => {
+  const app = await openScrolledHistory('phone');
+  await scrollList(app, 5400);
+  await scrollList(app, 6400);
+  expect(screen.getByText('Sun 1 Nov')).toBeOnTheScreen();
 });

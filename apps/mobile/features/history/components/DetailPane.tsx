@@ -1,5 +1,5 @@
 import type { Balance } from '@forecount/domain';
-import { Card, ScrollArea, useGutters } from '@forecount/ui';
+import { Card, Divider, ScrollArea, useGutters } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,6 +48,7 @@ export function DetailPane({
               <ScrollArea contentStyle={{ paddingHorizontal: gutters.card }}>
                 <DayContent day={day} />
               </ScrollArea>
+              {day.detail.balance && <Divider />}
             </View>
             {day.detail.balance && (
               <BalanceActions

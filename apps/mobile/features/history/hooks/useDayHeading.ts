@@ -1,4 +1,5 @@
 import { type BalanceDetail, getBusinessDate } from '@forecount/domain';
+import { useWidthClass } from '@forecount/ui';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/formatting/useFormatters';
@@ -19,6 +20,7 @@ export function useDayHeading({
   const { formatDateTitle, formatDate, formatTime } = useFormatters();
   const getUserName = useUserName();
   const today = useBusinessDate(station);
+  const isCompact = useWidthClass() === 'compact';
   const isCurrentYear = businessDate.slice(0, 4) === today.slice(0, 4);
 
   function formatStatus(): string {
@@ -45,7 +47,7 @@ export function useDayHeading({
     const approval = balance.approvedBy
       ? t('status.approvedBy', { name: getUserName(balance.approvedBy) })
       : t('statuses.awaiting_approval');
-    return `${closing} · ${approval}`;
+    return [closing, approval].join(isCompact ? '\n' : ' · ');
   }
 
   return {

@@ -1,9 +1,16 @@
-import { Column, createStyles, Row } from '@forecount/ui';
+import {
+  type Action,
+  Button,
+  Column,
+  createStyles,
+  Row,
+  useWidthClass,
+} from '@forecount/ui';
 import type { ReactNode } from 'react';
 
 interface EntryRowProps {
   /** Beside the text when they fit, else below it. */
-  actions: ReactNode;
+  actions?: { reject: Action; accept: Action };
   testID: string;
   children: ReactNode;
 }
@@ -15,14 +22,24 @@ export function EntryRow({
   children,
 }: EntryRowProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useWidthClass() === 'compact';
   return (
     <Row testID={testID} gap="md" wrap style={styles.row}>
       <Column gap="xs" style={styles.texts}>
         {children}
       </Column>
-      {Boolean(actions) && (
-        <Row gap="sm" wrap style={styles.actions}>
-          {actions}
+      {actions && (
+        <Row
+          gap="sm"
+          wrap
+          style={isCompact ? styles.compactActions : styles.actions}
+        >
+          <Button
+            variant="secondary"
+            style={styles.button}
+            {...actions.reject}
+          />
+          <Button variant="tinted" style={styles.button} {...actions.accept} />
         </Row>
       )}
     </Row>
@@ -33,4 +50,6 @@ const useStyles = createStyles(({ spacing }) => ({
   row: { paddingVertical: spacing.md },
   texts: { flexBasis: 320, flexGrow: 1, flexShrink: 1 },
   actions: { maxWidth: '100%' },
+  compactActions: { width: '100%' },
+  button: { flexGrow: 1 },
 }));

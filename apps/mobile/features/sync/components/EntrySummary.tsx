@@ -3,17 +3,21 @@ import { Column, Text } from '@forecount/ui';
 import type { ReactNode } from 'react';
 
 import { useTextContext } from '../hooks/useTextContext';
-import { describeEntry } from '../models/describeEntry';
+import { describeEntry, type ValueChange } from '../models/describeEntry';
+import { ValueChanges } from './ValueChanges';
 
 interface EntrySummaryProps {
   entry: ResolvedEntry;
   /** Adds the entry's station and date. */
   showsScope?: boolean;
+  /** When not empty, they replace the entry's values. */
+  changes?: ValueChange[];
 }
 
 export function EntrySummary({
   entry,
   showsScope = true,
+  changes = [],
 }: EntrySummaryProps): ReactNode {
   const { title, scope, details } = describeEntry(entry, useTextContext());
   return (
@@ -24,7 +28,8 @@ export function EntrySummary({
           {scope}
         </Text>
       )}
-      {details !== '' && (
+      <ValueChanges changes={changes} />
+      {changes.length === 0 && details !== '' && (
         <Text variant="small" tabular>
           {details}
         </Text>

@@ -1,11 +1,12 @@
 import type { FailedEntry } from '@forecount/offline-store';
-import { Banner, Button, Column, ConfirmDialog, Text } from '@forecount/ui';
+import { Banner, Column, ConfirmDialog, Text } from '@forecount/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useWorkspace } from '@/workspace/WorkspaceContext';
 
+import { describeFailure } from '../models/describeFailure';
 import { EntryRow } from './EntryRow';
 import { EntrySummary } from './EntrySummary';
 
@@ -31,20 +32,12 @@ export function FailedEntryRow({
     }
   }
 
-  function getReason(): string {
-    return code === 'balance_closed' ||
-      code === 'payload_too_large' ||
-      code === 'photo_rejected'
-      ? t(`failed.reasons.${code}`)
-      : t([`common:rejections.${code}`, 'common:errors.unknown']);
-  }
-
   function getDiscardMessage(): string {
     if (code === 'photo_rejected') {
       return t('failed.discardPhotoMessage');
     }
     return t(
-      code === 'balance_closed'
+      code === 'balance_closed' && entry.entity !== 'balance'
         ? 'failed.discardLateMessage'
         : 'failed.discardMessage',
     );
@@ -54,24 +47,20 @@ export function FailedEntryRow({
     <>
       <EntryRow
         testID="failed-entry"
-        actions={
-          <>
-            <Button
-              variant="secondary"
-              label={t('failed.discard')}
-              onPress={() => setIsDiscarding(true)}
-            />
-            <Button
-              variant="tinted"
-              label={t('failed.retry')}
-              onPress={() => runAction(() => store.retryFailedOp(id))}
-            />
-          </>
-        }
+        actions={{
+          reject: {
+            label: t('failed.discard'),
+            onPress: () => setIsDiscarding(true),
+          },
+          accept: {
+            label: t('failed.retry'),
+            onPress: () => runAction(() => store.retryFailedOp(id)),
+          },
+        }}
       >
         <EntrySummary entry={entry} />
         <Text variant="small" tone="negative">
-          {getReason()}
+          {describeFailure(failedEntry, t)}
         </Text>
         {errorMessage !== null && (
           <Banner tone="negative" title={errorMessage} />

@@ -1,6 +1,6 @@
 import { buildDismissalEdit, type Station } from '@forecount/domain';
 import type { LateEntry } from '@forecount/offline-store';
-import { Button, Column, ConfirmDialog, Text } from '@forecount/ui';
+import { Column, ConfirmDialog, Text } from '@forecount/ui';
 import { type ReactNode, useState } from 'react';
 
 import { usePermission } from '@/workspace/useMember';
@@ -10,7 +10,6 @@ import { useTextContext } from '../hooks/useTextContext';
 import { describeEntryChanges } from '../models/describeEntry';
 import { EntryRow } from './EntryRow';
 import { EntrySummary } from './EntrySummary';
-import { ValueChanges } from './ValueChanges';
 
 interface LateEntryRowProps {
   lateEntry: LateEntry;
@@ -42,34 +41,18 @@ export function LateEntryRow({
           context,
         )
       : [];
+  const actions = {
+    reject: { label: t('late.dismiss'), onPress: () => setIsDismissing(true) },
+    accept: {
+      label: t(datesToReopen.length > 0 ? 'late.reopenAndApply' : 'late.apply'),
+      onPress: onApply,
+    },
+  };
 
   return (
     <>
-      <EntryRow
-        testID="late-entry"
-        actions={
-          canDecide && (
-            <>
-              <Button
-                variant="secondary"
-                label={t('late.dismiss')}
-                onPress={() => setIsDismissing(true)}
-              />
-              <Button
-                variant="tinted"
-                label={t(
-                  datesToReopen.length > 0
-                    ? 'late.reopenAndApply'
-                    : 'late.apply',
-                )}
-                onPress={onApply}
-              />
-            </>
-          )
-        }
-      >
-        <EntrySummary entry={entry} showsScope={showsScope} />
-        <ValueChanges changes={changes} />
+      <EntryRow testID="late-entry" actions={canDecide ? actions : undefined}>
+        <EntrySummary entry={entry} showsScope={showsScope} changes={changes} />
         <Text variant="small" tone="secondary">
           {t(`late.causes.${event.lateEntry.cause}`, {
             name: getUserName(event.createdBy),

@@ -6,6 +6,7 @@ import {
   ListGroup,
   ListRow,
   Text,
+  useWidthClass,
 } from '@forecount/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -38,25 +39,24 @@ function SyncStatusCard(): ReactNode {
   const { isOnline, pendingCount, lastSyncAt } = useSyncStatus();
   const { label, icon, tone } = useSyncSummary();
   const syncNow = useSyncNow();
+  const isCompact = useWidthClass() === 'compact';
+  const syncButton = (
+    <Button variant="tinted" label={t('settings.syncNow')} onPress={syncNow} />
+  );
 
   return (
     <ListGroup title={t('settings.title')}>
       <ListRow
         leading={<IconTile icon={icon} tone={tone} />}
         title={label}
-        trailing={
-          <Button
-            variant="tinted"
-            label={t('settings.syncNow')}
-            onPress={syncNow}
-          />
-        }
+        accessory={!isCompact && syncButton}
       >
         {tone === 'warning' && (
           <Text variant="small" tone="secondary">
             {t(isOnline ? 'settings.failureHint' : 'settings.offlineHint')}
           </Text>
         )}
+        {isCompact && syncButton}
       </ListRow>
       <KeyValueRow
         padded

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/formatting/useFormatters';
 
-const MIN_COLUMN_WIDTH = 148;
+const MIN_COLUMN_WIDTH = 136;
 
 export function DetailTotals({ detail }: { detail: BalanceDetail }): ReactNode {
   const { t } = useTranslation('history');
