@@ -33,7 +33,8 @@ export function SalesTrendCard({
     useFormatters();
   const [selectedDate, setSelectedDate] = useState<string>();
   const selectedDay =
-    days.find(({ date }) => date === selectedDate) ?? days.at(-1);
+    days.find(({ date }) => date === selectedDate) ??
+    days.findLast(({ totalSales }) => totalSales !== null);
   const { currency } = station;
   const title = t('trend.title', { dayCount: days.length, currency });
 

@@ -41,7 +41,7 @@ export function StationSummary({
     <Row gap="md">
       <IconTile icon="gas-station-outline" size={48} />
       <Column flex={1}>
-        <Text variant="heading" heading={!isCompact}>
+        <Text variant="heading" heading={!isCompact} numberOfLines={3}>
           {station.name}
         </Text>
         <Text variant="small" tone="secondary">

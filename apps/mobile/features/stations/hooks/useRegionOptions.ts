@@ -33,7 +33,7 @@ export function useRegionOptions(
       ),
       timezoneOptions: listTimezoneOptions(
         sources.map(({ timezone }) => timezone),
-        t('timezoneAreas', { returnObjects: true }),
+        t('timezoneNames', { returnObjects: true }),
         store.clock.getTime(),
       ),
     };

@@ -44,7 +44,7 @@ describe('listTimezoneOptions', () => {
 
     const [option] = listTimezoneOptions(
       ['', timezone],
-      french.timezoneAreas,
+      french.timezoneNames,
       INSTANT,
     );
 

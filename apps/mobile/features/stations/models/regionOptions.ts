@@ -25,17 +25,20 @@ export function listCurrencyOptions(
   );
 }
 
-/** Returns "Buenos Aires" for "America/Argentina/Buenos_Aires". */
-function getCityName(timezone: string): string {
-  return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-}
-
-/** Lists suggestedTimezones first, then the others by city, each with its offset at instant. */
+/**
+ * Lists suggestedTimezones first, then the others by city, each with its offset
+ * at instant. namesBySegment translates the areas and cities of IANA names.
+ */
 export function listTimezoneOptions(
   suggestedTimezones: readonly string[],
-  namesByArea: NameTable,
+  namesBySegment: NameTable,
   instant: Date,
 ): Option[] {
+  function getCityName(timezone: string): string {
+    const city = timezone.slice(timezone.lastIndexOf('/') + 1);
+    return namesBySegment[city] ?? city.replaceAll('_', ' ');
+  }
+
   const timezones = new Set([
     ...suggestedTimezones.filter(isTimezone),
     ...sortByKey(listTimezones(), getCityName),
@@ -45,7 +48,10 @@ export function listTimezoneOptions(
     return {
       value: timezone,
       label: getCityName(timezone),
-      description: [namesByArea[area], `UTC${getUtcOffset(instant, timezone)}`]
+      description: [
+        namesBySegment[area],
+        `UTC${getUtcOffset(instant, timezone)}`,
+      ]
         .filter(Boolean)
         .join(' · '),
     };
