@@ -32,13 +32,11 @@ const PAGE_SIZE = 10;
 interface PriceHistoryProps {
   station: Station;
   product: PricedProduct;
-  onClose: () => void;
 }
 
 export function PriceHistory({
   station,
   product,
-  onClose,
 }: PriceHistoryProps): ReactNode {
   const { t } = useTranslation('products');
   const { formatUnitPrice } = useFormatters();

@@ -25,7 +25,7 @@ function StockLevel({ product }: { product: PricedProduct }): ReactNode {
   const { stockOnHand, lowStockThreshold, unit, isLowStock } = product;
 
   return (
-    <Column align="flex-end">
+    <Column>
       <Text
         variant="bodyStrong"
         tone={isLowStock ? 'warning' : 'default'}
@@ -71,11 +71,11 @@ export function ProductRow({
       <ListRow
         title={product.name}
         subtitle={
-          <Column gap="xs" align="flex-start">
+          <Column gap="xs">
             <Text variant="small" tone="secondary" tabular>
               {price}
             </Text>
-            {lowStockBadge}
+            {lowStockBadge && <Row>{lowStockBadge}</Row>}
           </Column>
         }
         leading={<ProductIcon category={product.category} />}
@@ -101,7 +101,7 @@ export function ProductRow({
           </Row>
         ),
         price: (
-          <Column align="flex-end">
+          <Column>
             <Text align="right" tabular>
               {price}
             </Text>
