@@ -35,7 +35,7 @@ export class Ledger {
 
   /** Lists the entries of device that are not on the server, not listed as failed and not discarded. */
   async listLostOps(device: Device, snapshot: Snapshot) {
-    const failedOpIds = (await device.listFailedOps()).map(({ id }) => id);
+    const failedOps = await device.listFailedOps();
     const latestOpsByRecordId = new Map(
       this.ops
         .filter((op) => op.device === device)
@@ -44,7 +44,11 @@ export class Ledger {
     return [...latestOpsByRecordId.values()]
       .filter(
         (op) =>
-          !failedOpIds.includes(op.id) &&
+          !failedOps.some(
+            (failedOp) =>
+              failedOp.recordId === op.recordId &&
+              isDeepStrictEqual(failedOp.payload, op.payload),
+          ) &&
           !this.discardedOpIds.has(op.id) &&
           !this.isOnServer(op, snapshot),
       )
@@ -65,6 +69,7 @@ export class Ledger {
     return (
       hasValuesOfOp(isEntry ? record : null, op) ||
       this.isBaseOfLaterEdit(op) ||
+      this.isCountedAfterClose(op, snapshot) ||
       [...snapshot.balanceEvent, ...this.resolvedLateEntries].some(
         (event) =>
           event.targetRecordId === op.recordId && this.isKeptInEvent(op, event),
@@ -96,9 +101,30 @@ export class Ledger {
     );
   }
 
+  /** Returns true when op left a product uncounted, as the close recorded, and a user then counted it. */
+  private isCountedAfterClose(op: SavedOp, { stockLine }: Snapshot) {
+    return (
+      typeof op.payload.closingCounted !== 'string' &&
+      stockLine.some(
+        ({ id, opening }) => id === op.recordId && opening !== null,
+      ) &&
+      this.listOpsOnRecord(op).some(
+        (edit) => edit.device !== op.device && edit.baseOpId === null,
+      )
+    );
+  }
+
   private isKeptInEvent(op: SavedOp, event: BalanceEvent) {
     if (event.conflict) {
       return hasValuesOfOp(event.conflict.loser.payload, op);
+    }
+    const isWithdrawnByOp =
+      op.op === 'delete' &&
+      event.createdBy === op.device.user.id &&
+      event.lastOpId === op.baseOpId &&
+      event.resolvedAt !== null;
+    if (isWithdrawnByOp) {
+      return true;
     }
     // Only a dismissal or an edit from another device may resolve a device's latest entry.
     const isDecided =

@@ -1,8 +1,14 @@
-import type { RecordEdit } from '@forecount/domain';
+import { groupItems, type RecordEdit } from '@forecount/domain';
 import { and, eq, exists, gt, isNotNull, ne } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import { balanceEvents, photos, syncOps } from '../database/schema';
+import { insertRows } from '../database/insertRows';
+import {
+  balanceEvents,
+  photos,
+  syncOps,
+  type QueuedOp,
+} from '../database/schema';
 import { updatePhotoStates } from './photoQueue';
 import { queueEdits } from './queueEdits';
 import type { Transaction } from './transaction';
@@ -27,7 +33,25 @@ export async function clearReplacedFailures({
   await db.delete(syncOps).where(and(isFailed, exists(answeredLaterOps)));
 }
 
-/** Deletes each failed op whose late entry is resolved. Call it on the server's rows only. */
+/** A delayed duplicate can apply a rejected op, which must then be resent after a restore. */
+async function settleAppliedOps(
+  tx: Transaction,
+  ops: readonly QueuedOp[],
+): Promise<void> {
+  for (const [entity, entityOps] of groupItems(ops, (op) => op.entity)) {
+    const records = await tx.reader.findRecords(entity, {
+      type: 'ids',
+      ids: entityOps.map(({ recordId }) => recordId),
+    });
+    const appliedOpIds = new Set(records.map(({ lastOpId }) => lastOpId));
+    const settledOps = entityOps
+      .filter(({ id }) => appliedOpIds.has(id))
+      .map((op): QueuedOp => ({ ...op, state: 'settled', code: null }));
+    await insertRows(tx, syncOps, settledOps);
+  }
+}
+
+/** Clears each failed op whose late entry is resolved. Call it on the server's rows only. */
 export async function clearResolvedFailures(tx: Transaction): Promise<void> {
   const resolvedLateEntries = tx.db
     .select({ id: balanceEvents.id })
@@ -39,7 +63,11 @@ export async function clearResolvedFailures(tx: Transaction): Promise<void> {
         isNotNull(balanceEvents.resolvedAt),
       ),
     );
-  await tx.db.delete(syncOps).where(and(isFailed, exists(resolvedLateEntries)));
+  const clearedOps = await tx.db
+    .delete(syncOps)
+    .where(and(isFailed, exists(resolvedLateEntries)))
+    .returning();
+  await settleAppliedOps(tx, clearedOps);
   tx.changedTopics.add('syncOp');
 }
 

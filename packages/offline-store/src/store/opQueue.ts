@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, lt, notInArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, notInArray, sql } from 'drizzle-orm';
 
 import { isInList } from '../database/columns';
 import { insertRows } from '../database/insertRows';
@@ -23,7 +23,7 @@ export interface AnsweredOp {
   code: OpFailureCode | null;
 }
 
-function getResendCutoff({ clock }: Transaction): string {
+export function getResendCutoff({ clock }: Transaction): string {
   return new Date(clock.getTime().getTime() - RESEND_PERIOD_MS).toISOString();
 }
 
@@ -113,55 +113,4 @@ export async function settleAcknowledgedOps(tx: Transaction): Promise<void> {
         notInArray(syncOps.id, unsentPhotoOpIds),
       ),
     );
-}
-
-/** Balance upserts never conflict, so a resent amount would overwrite a later one that was pushed first. */
-async function removeOutdatedCashDeclarations({
-  db,
-}: Transaction): Promise<void> {
-  const hasLaterDeclaration = sql`exists (
-    select 1 from ${syncOps} later
-    where later.record_id = ${syncOps.recordId}
-      and later.sequence > ${syncOps.sequence}
-      and later.state = 'pending'
-      and later.payload ->> 'cashDeclared' is not null
-  )`;
-  await db
-    .update(syncOps)
-    .set({ payload: sql`json_remove(${syncOps.payload}, '$.cashDeclared')` })
-    .where(
-      and(
-        eq(syncOps.state, 'pending'),
-        eq(syncOps.entity, 'balance'),
-        hasLaterDeclaration,
-      ),
-    );
-}
-
-/** Queues again the ops and photos that a restored server can have lost. */
-export async function requeueRecentWork(tx: Transaction): Promise<void> {
-  const cutoff = getResendCutoff(tx);
-  const isAcknowledged = inArray(syncOps.state, ['acknowledged', 'settled']);
-  // A push precedes the pull that reports the restore, so its ops can lack their lost parents.
-  const hasMissingParent = inArray(syncOps.code, [
-    'not_found',
-    'steps_incomplete',
-  ]);
-  await tx.db
-    .update(syncOps)
-    .set({ state: 'pending', code: null, answeredAt: null })
-    .where(
-      and(
-        gte(syncOps.answeredAt, cutoff),
-        or(isAcknowledged, hasMissingParent),
-      ),
-    );
-  await removeOutdatedCashDeclarations(tx);
-  await updatePhotoStates(
-    tx,
-    gte(photos.answeredAt, cutoff),
-    'uploaded',
-    'pending',
-  );
-  tx.changedTopics.add('syncOp');
 }

@@ -1,5 +1,6 @@
 import { buildBalanceEdit, createId } from '@forecount/domain';
 import {
+  buildDeletion,
   buildDraft,
   buildExpense,
   buildSale,
@@ -9,6 +10,7 @@ import {
 } from '@forecount/domain/test/stationFixture';
 import { describe, expect, it } from 'vitest';
 
+import { buildClosedDay } from '../../test/stationStore';
 import {
   createSyncFixture,
   DAY_MS,
@@ -158,6 +160,49 @@ describe('after a server restore', () => {
     expect(fixture.listServerRecords('balance')).toMatchObject([
       { cashDeclared: 200 },
     ]);
+  });
+
+  it('does not bring back an entry whose deletion was unsent', async () => {
+    const { fixture, device } = await setUpDevice(
+      'manager',
+      ...buildClosedDay(MONDAY),
+    );
+    const restoreBackup = fixture.createBackup();
+    const expense = buildExpense(MONDAY);
+    await device.saveEdits(fixture.buildReopen(MONDAY), expense);
+    await device.engine.syncNow();
+    await device.saveEdits(
+      buildExpense(MONDAY, { amount: 7 }, expense.recordId),
+      buildDeletion(expense),
+    );
+    restoreBackup();
+
+    await device.engine.syncNow();
+
+    expect(fixture.listServerRecords('expense')).toMatchObject([
+      { deletedAt: expect.any(String) },
+    ]);
+  });
+
+  it('resends a late entry that a delayed duplicate had applied', async () => {
+    const { fixture, device } = await setUpDevice();
+    const restoreBackup = fixture.createBackup();
+    await device.saveEdits(buildExpense(MONDAY));
+    await fixture.pushEdits(...buildClosedDay(MONDAY));
+    let deliverDuplicate = failConnection;
+    device.interceptors.set('/sync/push', (forward) => {
+      deliverDuplicate = forward;
+      return forward();
+    });
+    await device.engine.syncNow();
+    await fixture.pushEdits(fixture.buildReopen(MONDAY));
+    await deliverDuplicate();
+    await device.engine.syncNow();
+    restoreBackup();
+
+    await device.engine.syncNow();
+
+    expect(fixture.listServerRecords('expense')).toHaveLength(1);
   });
 
   it('resends nothing older than 30 days', async () => {

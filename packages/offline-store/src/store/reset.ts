@@ -8,7 +8,7 @@ import { sql } from 'drizzle-orm';
 import { entityTables } from '../database/entityTables';
 import { insertRows } from '../database/insertRows';
 import { receivedRecords } from '../database/schema';
-import { requeueRecentWork } from './opQueue';
+import { requeueRecentWork } from './requeue';
 import { updateSyncState } from './syncState';
 import type { Transaction } from './transaction';
 
