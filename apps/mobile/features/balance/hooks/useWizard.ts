@@ -1,4 +1,4 @@
-import type { Member } from '@forecount/domain';
+import type { Member, RecordEdit } from '@forecount/domain';
 import type { BalanceWorksheet } from '@forecount/offline-store';
 import { createContext } from 'react';
 
@@ -11,6 +11,8 @@ import type { ShiftSelection } from '../shifts/useShiftSelection';
 
 export interface Wizard extends BalanceWorksheet, ShiftSelection {
   member: Member;
+  /** Empty once the day has its float, or when there is none to carry. */
+  carriedFloatEdits: RecordEdit[];
   /** When the records were read. */
   readAt: Date;
   lock: WizardLock | null;

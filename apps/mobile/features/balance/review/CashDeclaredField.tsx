@@ -8,7 +8,6 @@ import { useWizard } from '../hooks/useWizard';
 import { HandedInCashRows } from '../shifts/HandedInCashRows';
 import { CashDifferenceRow } from './CashDifferenceRow';
 import { parseCashRow, type CashRow } from './cashRow';
-import { DenominationLink } from './DenominationLink';
 
 interface CashDeclaredFieldProps {
   row: CashRow;
@@ -51,7 +50,6 @@ export function CashDeclaredField({
         cashExpected={detail.totals.cashExpected}
         cashCounted={value}
       />
-      <DenominationLink onCounted={setCashDeclared} />
     </>
   );
 }

@@ -1,5 +1,5 @@
+import { buildDayEdits } from '../models/dayEdits';
 import {
-  buildBalanceEdit,
   BALANCE_STEPS,
   calculateTotal,
   PAYMENT_METHODS,
@@ -188,9 +188,7 @@ export function buildSalesStepEdits(
   wizard: Wizard,
 ): RecordEdit[] {
   return [
-    buildBalanceEdit(wizard.detail.station.id, wizard.detail.businessDate, {
-      savedStep: BALANCE_STEPS.sales,
-    }),
+    ...buildDayEdits(wizard, BALANCE_STEPS.sales),
     ...model.nozzleGroups.flatMap((group) =>
       buildReadingEdits(group, entries, wizard),
     ),

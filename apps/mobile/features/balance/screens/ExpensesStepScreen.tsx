@@ -1,8 +1,5 @@
-import {
-  buildBalanceEdit,
-  BALANCE_STEPS,
-  type Expense,
-} from '@forecount/domain';
+import { buildDayEdits } from '../models/dayEdits';
+import { BALANCE_STEPS, type Expense } from '@forecount/domain';
 import {
   BarListRow,
   Button,
@@ -43,7 +40,8 @@ export function ExpensesStepScreen(): ReactNode {
 
 function ExpensesStep(): ReactNode {
   const { t } = useTranslation(['balance', 'common']);
-  const { detail, shift, shiftId, isShiftReadOnly, openStep } = useWizard();
+  const wizard = useWizard();
+  const { detail, shift, shiftId, isShiftReadOnly, openStep } = wizard;
   const { station, businessDate, expenses } = detail;
   const draft = useDraft();
   const [expenseSheet, setExpenseSheet] = useState<{
@@ -61,11 +59,7 @@ function ExpensesStep(): ReactNode {
 
   function saveStep(): Promise<void> {
     return draft.submit({
-      buildEdits: () => [
-        buildBalanceEdit(detail.station.id, detail.businessDate, {
-          savedStep: BALANCE_STEPS.expenses,
-        }),
-      ],
+      buildEdits: () => buildDayEdits(wizard, BALANCE_STEPS.expenses),
       onSaved: () => openStep('review'),
     });
   }

@@ -1,3 +1,5 @@
+import { useDenominationCounter } from '../review/useDenominationCounter';
+import { CarriedFloatBanner } from '@/features/cash/components/CarriedFloatBanner';
 import { buildBalanceEdit } from '@forecount/domain';
 import {
   Banner,
@@ -53,6 +55,9 @@ function ReviewStep(): ReactNode {
   const unsavedInput = useUnsavedInput();
   const cashRow = buildCashRow(wizard);
   const focusOrder = useFocusOrder([cashRow.id]);
+  const counter = useDenominationCounter((cashDeclared) =>
+    draft.updateRow(cashRow, { cashDeclared }),
+  );
   const [isHandingOver, setIsHandingOver] = useState(false);
 
   const { detail, shift } = wizard;
@@ -121,6 +126,7 @@ function ReviewStep(): ReactNode {
             focusProps={focusOrder.getFocusProps(cashRow.id)}
           />
         )}
+        {!isClerkOnShift && counter.link}
       </Card>
       <Text variant="small" tone="secondary">
         {t(canClose ? 'review.closeHint' : 'review.clerkHint')}
@@ -159,6 +165,7 @@ function ReviewStep(): ReactNode {
       {notices.map((notice) => (
         <NoticeBanner key={notice.title} notice={notice} />
       ))}
+      <CarriedFloatBanner detail={detail} />
       <SummaryLayout summary={isExpanded && cashSection}>
         <ReviewTotals />
         {!isExpanded && cashSection}
@@ -167,6 +174,7 @@ function ReviewStep(): ReactNode {
         <StockReviewCard />
         <ExpensesReviewCard />
       </SummaryLayout>
+      {counter.sheet}
       {isHandingOver && shift && (
         <HandoverSheet shift={shift} onClose={() => setIsHandingOver(false)} />
       )}

@@ -1,6 +1,7 @@
 import { BALANCE_CONTENT_ENTITIES, dateSchema } from '@forecount/domain';
 import {
   getBalanceWorksheet,
+  listCarriedFloatEdits,
   type BalanceWorksheet,
   type ChangeTopic,
 } from '@forecount/offline-store';
@@ -73,6 +74,7 @@ function WorksheetLoader({
     topics: WORKSHEET_TOPICS,
     read: async (context) => ({
       worksheet: await getBalanceWorksheet(context, stationId, date),
+      carriedFloatEdits: await listCarriedFloatEdits(context, stationId, date),
       readAt: store.clock.getTime(),
     }),
   });
@@ -86,20 +88,26 @@ function WorksheetLoader({
       </ScreenFrame>
     );
   }
-  const { worksheet, readAt } = query.data;
+  const { worksheet } = query.data;
   return worksheet ? (
-    <WizardProvider worksheet={worksheet} readAt={readAt} />
+    <WizardProvider {...query.data} worksheet={worksheet} />
   ) : (
     <NoPermissionScreen />
   );
 }
 
-interface WizardProviderProps {
+interface WizardProviderProps extends Pick<
+  Wizard,
+  'carriedFloatEdits' | 'readAt'
+> {
   worksheet: BalanceWorksheet;
-  readAt: Date;
 }
 
-function WizardProvider({ worksheet, readAt }: WizardProviderProps): ReactNode {
+function WizardProvider({
+  worksheet,
+  carriedFloatEdits,
+  readAt,
+}: WizardProviderProps): ReactNode {
   const { t } = useTranslation('balance');
   const { detail } = worksheet;
   const { station, businessDate } = detail;
@@ -114,6 +122,7 @@ function WizardProvider({ worksheet, readAt }: WizardProviderProps): ReactNode {
     ...worksheet,
     ...shiftSelection,
     member,
+    carriedFloatEdits,
     readAt,
     lock: getWizardLock(detail, member, { today, openedOn }),
     inputContext: createInputContext(t, formatters, fields, station.currency),

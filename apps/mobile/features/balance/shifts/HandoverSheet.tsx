@@ -15,7 +15,7 @@ import { useSaveEdits } from '@/workspace/useSaveEdits';
 import { useUnsavedInput } from '../draft/useUnsavedInput';
 import { useWizard } from '../hooks/useWizard';
 import { CashDifferenceRow } from '../review/CashDifferenceRow';
-import { DenominationLink } from '../review/DenominationLink';
+import { useDenominationCounter } from '../review/useDenominationCounter';
 import { NoticeBanner } from '../review/NoticeBanner';
 import { listHandoverNotices } from '../review/reviewNotices';
 import { hasShiftEntries, isShiftOpen } from './shiftRules';
@@ -74,6 +74,10 @@ export function HandoverSheet({
     },
   });
 
+  const counter = useDenominationCounter((text) =>
+    form.setFieldValue('cashCounted', text),
+  );
+
   async function deleteShift(): Promise<void> {
     if (await saveEdits([{ ...target, op: 'delete' }])) {
       onClose();
@@ -118,9 +122,8 @@ export function HandoverSheet({
           />
         )}
       </form.AppField>
-      <DenominationLink
-        onCounted={(text) => form.setFieldValue('cashCounted', text)}
-      />
+      {counter.link}
+      {counter.sheet}
       <form.Subscribe selector={(state) => state.values.cashCounted}>
         {(text) => (
           <CashDifferenceRow

@@ -1,4 +1,5 @@
-import { buildBalanceEdit, createId } from '@forecount/domain';
+import { buildDayEdits } from '../models/dayEdits';
+import { createId } from '@forecount/domain';
 
 import { useSaveEdits } from '@/workspace/useSaveEdits';
 
@@ -6,7 +7,8 @@ import { useWizard } from '../hooks/useWizard';
 
 /** Returns a function that opens a shift for the member and shows its sales. */
 export function useOpenShift(): () => Promise<void> {
-  const { detail, member, selectShift, openStep } = useWizard();
+  const wizard = useWizard();
+  const { detail, member, selectShift, openStep } = wizard;
   const { saveEdits } = useSaveEdits();
 
   return async () => {
@@ -19,7 +21,7 @@ export function useOpenShift(): () => Promise<void> {
     };
     const isSaved = await saveEdits(
       [
-        buildBalanceEdit(detail.station.id, detail.businessDate),
+        ...buildDayEdits(wizard),
         { entity: 'shift', op: 'upsert', recordId, payload },
       ],
       { showsErrorToast: true },

@@ -1,5 +1,5 @@
+import { buildDayEdits } from '../models/dayEdits';
 import {
-  buildBalanceEdit,
   BALANCE_STEPS,
   calculateStockFigures,
   deriveStockLineId,
@@ -206,10 +206,5 @@ export function buildStockStepEdits(
       },
     });
   });
-  return [
-    buildBalanceEdit(wizard.detail.station.id, wizard.detail.businessDate, {
-      savedStep: BALANCE_STEPS.stock,
-    }),
-    ...lineEdits,
-  ];
+  return [...buildDayEdits(wizard, BALANCE_STEPS.stock), ...lineEdits];
 }
