@@ -41,16 +41,8 @@ describe('the station form', () => {
     await selectCurrency('XOF');
     await pressButton('More options');
     await fillField('Stock variance tolerance', '1,5');
-    await fireEvent(
-      screen.getByRole('switch', { name: 'Shifts' }),
-      'valueChange',
-      true,
-    );
-    await fireEvent(
-      screen.getByRole('switch', { name: 'Mobile money' }),
-      'valueChange',
-      true,
-    );
+    await fireEvent(screen.getByLabelText('Shifts'), 'valueChange', true);
+    await fireEvent(screen.getByLabelText('Mobile money'), 'valueChange', true);
     await pressButton('Save');
     await app.waitUntilIdle();
 
