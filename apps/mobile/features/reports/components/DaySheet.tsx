@@ -1,5 +1,5 @@
 import { sortByKey } from '@forecount/domain';
-import { ListRow, type SheetProps } from '@forecount/ui';
+import { ListRow, Text, type SheetProps } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,8 @@ interface Day {
   date: string;
   /** Distinguishes several rows of one station and date. */
   description?: string;
+  /** A line below the row. */
+  details?: string;
 }
 
 interface DaySheetProps<Row> extends Pick<
@@ -46,7 +48,7 @@ export function DaySheet<Row extends Day>({
   );
 
   function renderRow(row: Row): ReactNode {
-    const { stationId, date, description } = row;
+    const { stationId, date, description, details } = row;
     const status = statusesByDay.get(getDayKey(row));
     const statusLabel = status
       ? t(`common:balanceStatuses.${status}`)
@@ -64,7 +66,13 @@ export function DaySheet<Row extends Day>({
         trailing={renderValue(row)}
         chevron={Boolean(status)}
         onPress={status ? () => openBalanceDetail(stationId, date) : undefined}
-      />
+      >
+        {details && (
+          <Text variant="small" tone="secondary" tabular>
+            {details}
+          </Text>
+        )}
+      </ListRow>
     );
   }
 

@@ -51,23 +51,22 @@ export function MarginCard({ report, margins }: MarginCardProps): ReactNode {
 
   function renderRow(row: ProductMargin): ReactNode {
     const { product, cost } = row;
-    const name = joinLabels(
-      product.name,
-      getStationLabel(report, product.stationId),
-    );
+    const stationLabel = getStationLabel(report, product.stationId);
     const sales = formatAmount(row.sales, currency);
     const { amount, marginPct } = calculateGrossMargin([row]);
 
     if (cost === null || amount === null) {
       return (
         <ListRow
-          title={name}
-          subtitle={t('margin.unknownTerms', { sales })}
+          title={product.name}
+          subtitle={joinLabels(stationLabel, t('margin.unknownCost'))}
           accessory={
             <Button
               variant="link"
               label={t('margin.enterCost')}
-              aria-label={t('margin.enterCostOf', { name })}
+              aria-label={t('margin.enterCostOf', {
+                name: joinLabels(product.name, stationLabel),
+              })}
               onPress={() => openCostForm(product).catch(showError)}
             />
           }
@@ -76,11 +75,14 @@ export function MarginCard({ report, margins }: MarginCardProps): ReactNode {
     }
     return (
       <ListRow
-        title={name}
-        subtitle={t('margin.terms', {
-          sales,
-          cost: formatAmount(cost, currency),
-        })}
+        title={product.name}
+        subtitle={joinLabels(
+          stationLabel,
+          t('margin.terms', {
+            sales,
+            cost: formatAmount(cost, currency),
+          }),
+        )}
         trailing={
           <Column align="flex-end">
             <Text
@@ -115,6 +117,7 @@ export function MarginCard({ report, margins }: MarginCardProps): ReactNode {
       {costForm && (
         <MissingCostSheet
           {...costForm}
+          stationLabel={getStationLabel(report, costForm.product.stationId)}
           currency={currency}
           onClose={() => setCostForm(null)}
         />

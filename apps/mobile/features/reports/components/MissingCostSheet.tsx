@@ -15,9 +15,11 @@ import { useFieldSchemas } from '@/forms/useFieldSchemas';
 import { useSaveEdits } from '@/workspace/useSaveEdits';
 
 import { buildCostEdits } from '../models/costEdits';
+import { joinLabels } from '../models/joinLabels';
 
 interface MissingCostSheetProps {
   product: Product;
+  stationLabel?: string;
   currency: string;
   missingCosts: CostEntry[];
   onClose: () => void;
@@ -31,6 +33,7 @@ function getEntryKey({ delivery, date }: CostEntry): string {
 
 export function MissingCostSheet({
   product,
+  stationLabel,
   currency,
   missingCosts,
   onClose,
@@ -80,7 +83,7 @@ export function MissingCostSheet({
     <FormSheet
       form={form}
       title={t('costs.title')}
-      subtitle={product.name}
+      subtitle={joinLabels(product.name, stationLabel)}
       submitLabel={t('common:actions.save')}
       error={errorMessage}
       onClose={onClose}

@@ -8,7 +8,6 @@ import { useFormatters } from '@/formatting/useFormatters';
 import { useUserName } from '@/workspace/useUserName';
 
 import type { CurrencyReport } from '../models/currencyReport';
-import { joinLabels } from '../models/joinLabels';
 import { listPersonResults } from '../models/personResults';
 import { DaySheet } from './DaySheet';
 import { PreviewCard } from './PreviewCard';
@@ -32,15 +31,17 @@ export function PersonCard({ report, shifts }: PersonCardProps): ReactNode {
     return <CashDifferenceBadge shortage={shortage} currency={currency} />;
   }
 
-  function describeShift(shift: ShiftResult): string {
-    return joinLabels(
-      t('cash.shift', { number: shift.shiftNumber }),
-      t('cash.shiftTerms', {
-        expected: formatAmount(shift.cashExpected, currency),
-        counted: formatAmount(shift.cashCounted, currency),
-      }),
-    );
-  }
+  const shiftRows = selectedPerson?.shifts.map((shift) => ({
+    ...shift,
+    description: t('cash.shift', { number: shift.shiftNumber }),
+    details:
+      shift.shortage === 0
+        ? undefined
+        : t('cash.shiftTerms', {
+            expected: formatAmount(shift.cashExpected, currency),
+            counted: formatAmount(shift.cashCounted, currency),
+          }),
+  }));
 
   return (
     <PreviewCard
@@ -53,23 +54,25 @@ export function PersonCard({ report, shifts }: PersonCardProps): ReactNode {
         <ListRow
           leading={<Avatar name={getUserName(person.userId)} />}
           title={getUserName(person.userId)}
-          subtitle={t('cash.shiftCount', {
-            count: person.shifts.length,
-            shortCount: person.shortShiftCount,
-          })}
+          subtitle={t(
+            person.shortShiftCount > 0
+              ? 'cash.shortShiftCount'
+              : 'cash.shiftCount',
+            {
+              count: person.shifts.length,
+              shortCount: person.shortShiftCount,
+            },
+          )}
           trailing={renderBadge(person)}
           onPress={() => setSelectedUserId(person.userId)}
         />
       )}
     >
-      {selectedPerson && (
+      {shiftRows && (
         <DaySheet
           report={report}
-          title={getUserName(selectedPerson.userId)}
-          rows={selectedPerson.shifts.map((shift) => ({
-            ...shift,
-            description: describeShift(shift),
-          }))}
+          title={getUserName(selectedUserId)}
+          rows={shiftRows}
           renderValue={renderBadge}
           onClose={() => setSelectedUserId(null)}
         />

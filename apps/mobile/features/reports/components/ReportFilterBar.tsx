@@ -96,9 +96,7 @@ function StationChip({
   const [isOpen, setIsOpen] = useState(false);
   const onlyStation = stations.length === 1 ? stations[0] : undefined;
   const label =
-    stations.length === allStations.length
-      ? t('stations.all')
-      : (onlyStation?.name ?? t('stations.count', { count: stations.length }));
+    onlyStation?.name ?? t('stations.count', { count: stations.length });
 
   return (
     <>

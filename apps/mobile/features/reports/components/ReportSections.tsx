@@ -91,23 +91,21 @@ export function ReportSections({
         />
       </Grid>
       <TrendCard report={report} />
+      {report.stations.length > 1 && (
+        <StationComparisonCard
+          report={report}
+          previousDays={previousDaysQuery.data ?? []}
+        />
+      )}
       <VarianceCard report={report} />
-      <Grid minColumnWidth={MIN_CARD_WIDTH}>
-        {report.stations.length > 1 && (
-          <StationComparisonCard
+      <QueryBoundary query={costsQuery}>
+        {(costs) => (
+          <MarginCard
             report={report}
-            previousDays={previousDaysQuery.data ?? []}
+            margins={listProductMargins(report, costs)}
           />
         )}
-        <QueryBoundary query={costsQuery}>
-          {(costs) => (
-            <MarginCard
-              report={report}
-              margins={listProductMargins(report, costs)}
-            />
-          )}
-        </QueryBoundary>
-      </Grid>
+      </QueryBoundary>
       <Grid minColumnWidth={MIN_CARD_WIDTH}>
         <BreakdownCard
           report={report}

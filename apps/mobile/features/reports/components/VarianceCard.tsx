@@ -64,7 +64,7 @@ export function VarianceCard({
     {
       key: 'variance',
       title: t('columns.variance'),
-      flex: 1.4,
+      flex: 1.8,
       align: 'right',
     },
   ];
@@ -85,7 +85,8 @@ export function VarianceCard({
     const sold = formatQuantity(row.sold, row.product.unit);
     return (
       <ListRow
-        title={getLabel(row)}
+        title={row.product.name}
+        subtitle={getStationLabel(report, row.product.stationId)}
         trailing={renderBadge(row)}
         onPress={() => setSelectedProduct(row.product)}
       >

@@ -1,3 +1,5 @@
+import { sortByKey } from '@forecount/domain';
+
 import { createAmountCell, createNumberCell } from '@/documents/csv';
 
 import {
@@ -27,7 +29,8 @@ export const metersTable: ExportTable = {
     ]),
   buildRows(day, context) {
     const { t, getName, getUnit, station } = context;
-    return day.meterSegments.map((segment) => [
+    const segments = sortByKey(day.meterSegments, ({ nozzleId }) => nozzleId);
+    return segments.map((segment) => [
       getName(segment.nozzleId),
       getName(segment.productId),
       t(`common:meterBoundaries.${segment.boundary}`),

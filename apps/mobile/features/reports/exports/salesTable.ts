@@ -34,12 +34,14 @@ function listSales({
 }: ExportDay): Sale[] {
   return [
     ...saleLines.map((line): Sale => ({ ...line, type: 'line' })),
-    ...meterSegments.map((segment): Sale => ({
-      ...segment,
-      type: 'metered',
-      quantity: segment.volume,
-      paymentMethod: 'cash',
-    })),
+    ...sortByKey(meterSegments, (segment) => segment.nozzleId).map(
+      (segment): Sale => ({
+        ...segment,
+        type: 'metered',
+        quantity: segment.volume,
+        paymentMethod: 'cash',
+      }),
+    ),
     ...sortByKey(fuelPayments, (payment) => payment.paymentMethod).flatMap(
       (payment): Sale[] => [
         { ...payment, type: 'transfer' },

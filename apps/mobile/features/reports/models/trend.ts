@@ -36,7 +36,7 @@ export function getDefaultInterval(range: DateRange): ReportInterval {
   );
 }
 
-/** days is sorted by date. The years before its first entry get no bars. */
+/** days is sorted by date. In a range of several years, those before the first entry get no bars. */
 export function buildTrend(
   days: readonly DailyTotals[],
   range: DateRange,

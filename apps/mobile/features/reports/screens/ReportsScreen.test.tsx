@@ -94,7 +94,7 @@ describe('filters', () => {
     ]);
     expect(await findTextIn('report-stations', '−30.00')).toBeOnTheScreen();
 
-    await pressButton('Stations: All stations');
+    await pressButton('Stations: 2 stations');
     await fireEvent.press(screen.getByRole('checkbox', { name: /South/ }));
     await pressButton('Done');
 
