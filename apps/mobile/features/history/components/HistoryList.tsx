@@ -19,7 +19,7 @@ interface HistoryListProps {
   firstDate: string | null;
   selectedDate: string | null;
   onSelectDate: (date: string) => void;
-  onEndReached?: () => void;
+  onEndReached: () => void;
 }
 
 export function HistoryList({

@@ -38,10 +38,16 @@ export function useHistoryItems(
       ? getExpectedRange(page.firstDate, today, page.criteria.dateRange)
       : null;
 
+  function loadMore(): void {
+    // The list reports its end again on each render while the next page loads.
+    if (page?.hasMore && !query.isPlaceholderData) {
+      setPaging({ filter, limit: limit + PAGE_SIZE });
+    }
+  }
+
   return {
     query,
     items: page ? buildHistoryItems(page, expectedRange) : [],
-    loadMore: () =>
-      setPaging({ filter, limit: (page?.rows.length ?? 0) + PAGE_SIZE }),
+    loadMore,
   };
 }

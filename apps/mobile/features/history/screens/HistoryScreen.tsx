@@ -93,7 +93,7 @@ function StationHistory({ station }: { station: Station }): ReactNode {
     >
       {isCompact && <ChipRow>{chips}</ChipRow>}
       <QueryBoundary query={query}>
-        {({ firstDate, hasMore }) =>
+        {({ firstDate }) =>
           items.length === 0 ? (
             <HistoryEmptyState
               station={station}
@@ -110,7 +110,7 @@ function StationHistory({ station }: { station: Station }): ReactNode {
                   firstDate={firstDate}
                   selectedDate={selectedDate}
                   onSelectDate={selectDate}
-                  onEndReached={hasMore ? loadMore : undefined}
+                  onEndReached={loadMore}
                 />
               </View>
               {hasDetailPane && selectedDate !== null && (
