@@ -5,11 +5,12 @@ import {
   type CashMovement,
   type CashMovementType,
 } from '@forecount/domain';
-import { DividedRows, type IconName, ListRow } from '@forecount/ui';
-import type { ReactNode } from 'react';
+import { DividedRows, type IconName } from '@forecount/ui';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PhotoThumbnail } from '@/features/photos/components/PhotoThumbnail';
+import { EntryRow } from '@/features/expenses/components/EntryRow';
+import { PhotoViewer } from '@/features/photos/components/PhotoViewer';
 import { useFormatters } from '@/formatting/useFormatters';
 import { useMember } from '@/workspace/useMember';
 import { useUserName } from '@/workspace/useUserName';
@@ -40,34 +41,49 @@ export function CashMovementRows({
   const { formatAmount } = useFormatters();
   const member = useMember();
   const getUserName = useUserName();
+  const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null);
   const movements = CASH_MOVEMENT_TYPES.flatMap((type) =>
     detail.cashMovements.filter((movement) => movement.type === type),
   );
 
+  /** A read-only movement opens its photo, which the form would otherwise show. */
+  function getPressHandler(movement: CashMovement): (() => void) | undefined {
+    const isShared = movement.type === 'opening_float';
+    if (onEdit && (isShared || canEditEntry(member, movement))) {
+      return () => onEdit(movement);
+    }
+    return movement.receiptPhotoId
+      ? () => setViewedPhotoId(movement.receiptPhotoId)
+      : undefined;
+  }
+
   function renderMovement(movement: CashMovement): ReactNode {
-    const { id, type, amount, reference, receiptPhotoId } = movement;
-    const { icon, sign } = APPEARANCES[type];
-    const isEditable =
-      type === 'opening_float' || canEditEntry(member, movement);
+    const { icon, sign } = APPEARANCES[movement.type];
+    const amount = formatAmount(movement.amount, detail.station.currency);
     return (
-      <ListRow
-        key={id}
+      <EntryRow
+        key={movement.id}
         icon={icon}
-        title={t(`cashMovementTypes.${type}`)}
-        subtitle={[reference, getUserName(movement.createdBy)]
+        title={t(`cashMovementTypes.${movement.type}`)}
+        subtitle={[movement.reference, getUserName(movement.createdBy)]
           .filter(Boolean)
           .join(' · ')}
-        trailing={prependSign(
-          sign,
-          formatAmount(amount, detail.station.currency),
-        )}
-        accessory={
-          receiptPhotoId && <PhotoThumbnail photoId={receiptPhotoId} />
-        }
-        onPress={onEdit && isEditable ? () => onEdit(movement) : undefined}
+        amount={prependSign(sign, amount)}
+        hasPhoto={movement.receiptPhotoId !== null}
+        onPress={getPressHandler(movement)}
       />
     );
   }
 
-  return <DividedRows>{movements.map(renderMovement)}</DividedRows>;
+  return (
+    <>
+      <DividedRows>{movements.map(renderMovement)}</DividedRows>
+      {viewedPhotoId !== null && (
+        <PhotoViewer
+          photoId={viewedPhotoId}
+          onClose={() => setViewedPhotoId(null)}
+        />
+      )}
+    </>
+  );
 }

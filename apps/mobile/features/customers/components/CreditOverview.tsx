@@ -58,9 +58,14 @@ export function CreditOverview({
             />
           }
           title={t('unassigned.title')}
-          subtitle={t('unassigned.recentTotal', {
-            amount: formatCurrency(unassignedAmount, station.currency),
-          })}
+          subtitle={t(
+            unassignedAmount > 0
+              ? 'unassigned.recentTotal'
+              : 'unassigned.noneRecently',
+            {
+              amount: formatCurrency(unassignedAmount, station.currency),
+            },
+          )}
           onPress={() => openUnassignedCredit(station.id)}
         />
       </ListGroup>

@@ -119,12 +119,18 @@ function StatementTotals({
       <KeyValueRow
         padded
         label={t('statement.sales')}
-        value={prependSign('+', formatCurrency(totalSales, currency))}
+        value={prependSign(
+          totalSales > 0 ? '+' : null,
+          formatCurrency(totalSales, currency),
+        )}
       />
       <KeyValueRow
         padded
         label={t('statement.payments')}
-        value={prependSign('−', formatCurrency(totalPayments, currency))}
+        value={prependSign(
+          totalPayments > 0 ? '−' : null,
+          formatCurrency(totalPayments, currency),
+        )}
       />
       <KeyValueRow
         padded

@@ -1,21 +1,17 @@
-import { type Expense, getCalendarRange } from '@forecount/domain';
+import type { Expense } from '@forecount/domain';
 import type { ExpenseDay } from '@forecount/offline-store';
 import {
-  Badge,
   List,
   type ListProps,
-  Row,
   type TableColumn,
-  Text,
-  useGutters,
   useWidthClass,
 } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '@/formatting/useFormatters';
 import { useSyncNow } from '@/workspace/useSyncStatus';
 
+import { ExpenseDayHeader } from './ExpenseDayHeader';
 import { ExpenseRow } from './ExpenseRow';
 import { ExpenseTableRow } from './ExpenseTableRow';
 
@@ -58,7 +54,7 @@ export function ExpenseList({
 
   function renderItem({ item }: { item: ExpenseListItem }): ReactNode {
     if (isDay(item)) {
-      return <DayHeader day={item} currency={currency} today={today} />;
+      return <ExpenseDayHeader day={item} currency={currency} today={today} />;
     }
     const rowProps = { expense: item, currency, onPress: () => onSelect(item) };
     return isCompact ? (
@@ -74,50 +70,11 @@ export function ExpenseList({
       testID="expense-list"
       data={days.flatMap((day) => [day, ...day.expenses])}
       keyExtractor={(item) => (isDay(item) ? item.date : item.id)}
-      isSectionHeader={isDay}
+      isSectionHeader={isCompact ? isDay : undefined}
+      getItemType={(item) => (isDay(item) ? 'day' : 'expense')}
       columns={isCompact ? undefined : columns}
       renderItem={renderItem}
       onRefresh={syncNow}
     />
-  );
-}
-
-interface DayHeaderProps {
-  day: ExpenseDay;
-  currency: string;
-  today: string;
-}
-
-function DayHeader({ day, currency, today }: DayHeaderProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatCurrency, formatDateTitle } = useFormatters();
-  const isCompact = useWidthClass() === 'compact';
-  const gutters = useGutters();
-  const isThisYear = day.date >= getCalendarRange(today, 'year').fromDate;
-  const recentDateStyle = isCompact ? 'short' : 'long';
-
-  return (
-    <Row
-      gap="sm"
-      justify="space-between"
-      wrap
-      style={{ paddingHorizontal: gutters.card }}
-    >
-      <Row gap="sm">
-        <Text variant="smallStrong" heading>
-          {formatDateTitle(day.date, isThisYear ? recentDateStyle : 'medium')}
-        </Text>
-        {day.isClosed && (
-          <Badge
-            tone="secondary"
-            icon="lock-outline"
-            label={t('balanceStatuses.closed')}
-          />
-        )}
-      </Row>
-      <Text variant="smallStrong" tone="secondary" tabular>
-        {formatCurrency(day.total, currency)}
-      </Text>
-    </Row>
   );
 }

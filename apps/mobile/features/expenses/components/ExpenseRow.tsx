@@ -1,10 +1,9 @@
 import type { Expense } from '@forecount/domain';
-import { ListRow } from '@forecount/ui';
 import type { ReactNode } from 'react';
 
 import { useExpenseTexts } from '../hooks/useExpenseTexts';
 import { EXPENSE_CATEGORY_ICONS } from '../models/expenseIcons';
-import { EntryAmount } from './EntryAmount';
+import { EntryRow } from './EntryRow';
 
 export interface ExpenseRowProps {
   expense: Expense;
@@ -17,20 +16,12 @@ export function ExpenseRow({
   currency,
   onPress,
 }: ExpenseRowProps): ReactNode {
-  const { title, subtitle, amount, label } = useExpenseTexts(expense, currency);
+  const texts = useExpenseTexts(expense, currency);
 
   return (
-    <ListRow
+    <EntryRow
+      {...texts}
       icon={EXPENSE_CATEGORY_ICONS[expense.category]}
-      title={title}
-      subtitle={subtitle}
-      trailing={
-        <EntryAmount
-          amount={amount}
-          hasPhoto={expense.receiptPhotoId !== null}
-        />
-      }
-      aria-label={onPress && label}
       onPress={onPress}
     />
   );

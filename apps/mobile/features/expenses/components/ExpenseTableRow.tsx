@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 
 import { useUserName } from '@/workspace/useUserName';
 
+import { useEntryLabel } from '../hooks/useEntryLabel';
 import { useExpenseTexts } from '../hooks/useExpenseTexts';
 import { EXPENSE_CATEGORY_ICONS } from '../models/expenseIcons';
 import { EntryAmount } from './EntryAmount';
@@ -26,7 +27,9 @@ export function ExpenseTableRow({
   onPress,
 }: ExpenseTableRowProps): ReactNode {
   const getUserName = useUserName();
-  const { title, subtitle, amount, label } = useExpenseTexts(expense, currency);
+  const texts = useExpenseTexts(expense, currency);
+  const label = useEntryLabel(texts);
+  const { title, subtitle, amount, hasPhoto } = texts;
   const author = getUserName(expense.createdBy);
 
   return (
@@ -55,12 +58,7 @@ export function ExpenseTableRow({
             {author}
           </Text>
         ),
-        amount: (
-          <EntryAmount
-            amount={amount}
-            hasPhoto={expense.receiptPhotoId !== null}
-          />
-        ),
+        amount: <EntryAmount amount={amount} hasPhoto={hasPhoto} />,
       }}
     />
   );

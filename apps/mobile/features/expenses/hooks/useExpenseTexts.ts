@@ -3,19 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/formatting/useFormatters';
 
-interface ExpenseTexts {
-  title: string;
-  subtitle: string;
-  amount: string;
-  /** The accessible name of the whole row. */
-  label: string;
-}
+import type { EntryTexts } from './useEntryLabel';
 
 export function useExpenseTexts(
   expense: Expense,
   currency: string,
-): ExpenseTexts {
-  const { t } = useTranslation(['expenses', 'common', 'photos']);
+): EntryTexts {
+  const { t } = useTranslation(['expenses', 'common']);
   const { formatAmount } = useFormatters();
   const category = t(`common:expenseCategories.${expense.category}`);
   const title = expense.note || category;
@@ -26,7 +20,5 @@ export function useExpenseTexts(
     .filter(Boolean)
     .join(' · ');
   const amount = formatAmount(expense.amount, currency);
-  const photoText = expense.receiptPhotoId && t('photos:attached');
-  const label = [title, subtitle, amount, photoText].filter(Boolean).join(' ');
-  return { title, subtitle, amount, label };
+  return { title, subtitle, amount, hasPhoto: expense.receiptPhotoId !== null };
 }
