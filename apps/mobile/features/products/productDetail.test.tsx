@@ -119,6 +119,25 @@ it('saves the cost of the stock on hand', async () => {
   ]);
 });
 
+it('deletes a saved cost of the stock on hand', async () => {
+  const app = await renderDetail();
+  await pressButton(/Cost of stock on hand/);
+  await fillField('Unit cost', '9.5');
+  await pressButton('Save');
+  await app.waitUntilIdle();
+
+  await pressButton(/Cost of stock on hand/);
+  await pressButton('Delete the cost of 9 Jan 2027');
+  await pressButton('Delete');
+  await app.waitUntilIdle();
+
+  expect(
+    app
+      .listServerRecords('stockCost')
+      .filter((cost) => cost.deletedAt === null),
+  ).toEqual([]);
+});
+
 it('archives a product with its nozzles', async () => {
   const app = await renderDetail(buildNozzle('0'));
 

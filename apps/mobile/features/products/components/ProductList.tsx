@@ -52,7 +52,7 @@ export function ProductList({
 
   const tableColumns: TableColumn[] = [
     { key: 'product', title: t('columns.product'), flex: 2, stretch: true },
-    { key: 'price', title: t('columns.price'), flex: 1.2, align: 'right' },
+    { key: 'price', title: t('columns.price'), flex: 1.5, align: 'right' },
     { key: 'stock', title: t('columns.stock'), align: 'right' },
     { key: 'chevron', width: 24 },
   ];

@@ -6,7 +6,6 @@ import {
 import type { StockValuation } from '@forecount/offline-store';
 import {
   Column,
-  ConfirmDialog,
   DividedRows,
   FormSheet,
   Grid,
@@ -21,6 +20,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { DeleteEntryDialog } from '@/components/DeleteEntryDialog';
 import { useFormatters } from '@/formatting/useFormatters';
 import { useFieldSchemas } from '@/forms/useFieldSchemas';
 import { useBusinessDate } from '@/workspace/useBusinessDate';
@@ -77,14 +77,6 @@ export function StockValuationSheet({
     },
   });
 
-  async function deleteValuation({ id }: StockValuation): Promise<void> {
-    if (
-      await saveEdits([{ entity: 'stockCost', op: 'delete', recordId: id }])
-    ) {
-      setValuationToDelete(null);
-    }
-  }
-
   return (
     <FormSheet
       form={form}
@@ -140,15 +132,14 @@ export function StockValuationSheet({
         </Column>
       )}
       {valuationToDelete && (
-        <ConfirmDialog
-          destructive
+        <DeleteEntryDialog
+          entity="stockCost"
+          record={valuationToDelete}
           title={t('cost.deleteTitle')}
           message={t('cost.deleteMessage', {
             date: formatDate(valuationToDelete.valuationDate),
           })}
-          confirmLabel={t('common:actions.delete')}
-          error={errorMessage}
-          onConfirm={() => deleteValuation(valuationToDelete)}
+          onDeleted={() => setValuationToDelete(null)}
           onCancel={() => setValuationToDelete(null)}
         />
       )}
