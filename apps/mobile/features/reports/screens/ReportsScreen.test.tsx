@@ -226,11 +226,9 @@ describe('cash', () => {
 
     await fireEvent.press(await findTextIn('report-people', '50.00 MAD short'));
 
+    expect(await findTextIn('sheet', 'Shift 1')).toBeOnTheScreen();
     expect(
-      await findTextIn(
-        'sheet',
-        'Shift 1 · Expected 8,000.00 · Counted 7,950.00',
-      ),
+      await findTextIn('sheet', 'Expected 8,000.00 · Counted 7,950.00'),
     ).toBeOnTheScreen();
   });
 

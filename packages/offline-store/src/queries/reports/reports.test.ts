@@ -24,6 +24,7 @@ import {
   listDailyAmounts,
   listDailyTotals,
   listDailyVariances,
+  type ReportFilter,
 } from '.';
 import { buildClosedDay, openStationStore } from '../../../test/stationStore';
 import type { OfflineStore } from '../../store/OfflineStore';
@@ -174,7 +175,7 @@ describe('cost of sales', () => {
     ...buildClosedDay(WEDNESDAY, buildSale(WEDNESDAY, { quantity: '10' })),
   ];
 
-  async function readCost(store: OfflineStore, filter: typeof FILTER) {
+  async function readCost(store: OfflineStore, filter: ReportFilter) {
     return (await store.read(getCostsOfSales, filter)).get(PRODUCT_ID)?.amount;
   }
 
