@@ -20,6 +20,8 @@ interface ProductListProps<Item extends ProductItem> {
   state: ProductListState<Item>;
   columns: readonly TableColumn[];
   renderItem: (item: Item) => ReactNode;
+  /** The step's controls, shown here where StepFrame has no title to put them beside. */
+  controls?: ReactNode;
   /** Hidden during a search. */
   header?: ReactElement;
   footer?: ReactElement;
@@ -30,12 +32,13 @@ export function ProductList<Item extends ProductItem>({
   state: { listItems, isLong, searchText, setSearchText, setList },
   columns,
   renderItem,
+  controls,
   header,
   footer,
   emptyState,
 }: ProductListProps<Item>): ReactNode {
   const { t } = useTranslation(['balance', 'common']);
-  const { hasTable } = useStepLayout();
+  const { hasTable, hasTitle } = useStepLayout();
   const syncNow = useSyncNow();
   const isSearching = searchText !== '';
   const noMatchState = (
@@ -49,15 +52,27 @@ export function ProductList<Item extends ProductItem>({
     />
   );
 
+  const searchInput = isLong && (
+    <SearchInput
+      label={t('searchProducts')}
+      value={searchText}
+      onChange={setSearchText}
+    />
+  );
+  // In a small window these scroll with the rows, to leave room above the keyboard.
+  const hasScrollingControls = !hasTitle && (isLong || Boolean(controls));
+  const hasSections = header !== undefined && !isSearching;
+  const listHeader = (
+    <>
+      {hasScrollingControls && controls}
+      {hasScrollingControls && searchInput}
+      {hasSections && header}
+    </>
+  );
+
   return (
     <>
-      {isLong && (
-        <SearchInput
-          label={t('searchProducts')}
-          value={searchText}
-          onChange={setSearchText}
-        />
-      )}
+      {hasTitle && searchInput}
       <List
         ref={setList}
         data={listItems}
@@ -76,7 +91,9 @@ export function ProductList<Item extends ProductItem>({
           )
         }
         onRefresh={syncNow}
-        ListHeaderComponent={isSearching ? undefined : header}
+        ListHeaderComponent={
+          hasScrollingControls || hasSections ? listHeader : undefined
+        }
         ListFooterComponent={footer}
         ListEmptyComponent={isSearching ? noMatchState : emptyState}
       />

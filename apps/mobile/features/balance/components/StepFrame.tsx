@@ -31,7 +31,7 @@ interface StepFooterProps {
 interface StepFrameProps extends StepFooterProps {
   title: string;
   subtitle: string;
-  /** Beside the title, or above the content where there is no title. */
+  /** Beside the title. Without one they scroll, so a ProductList takes them too. */
   controls?: ReactNode;
   scroll?: boolean;
   children: ReactNode;
@@ -44,7 +44,7 @@ export function StepFrame({
   controls,
   mainAction,
   footerSummary,
-  scroll,
+  scroll = true,
   children,
 }: StepFrameProps): ReactNode {
   const { lock } = useWizard();
@@ -77,7 +77,7 @@ export function StepFrame({
         </>
       }
     >
-      {!hasTitle && controls}
+      {!hasTitle && scroll && controls}
       {children}
     </ScreenFrame>
   );

@@ -13,6 +13,9 @@ import { useStepLayout } from '../hooks/useStepLayout';
 import { useWizard } from '../hooks/useWizard';
 import { HEIGHT_UNIT, type DipTexts, type ParsedDip } from './dipValues';
 
+/** Aligns the two inputs with the table's last two columns. */
+const INPUTS_WIDTH = 300;
+
 interface TankDipRowProps {
   parsedDip: ParsedDip;
   unit: string;
@@ -71,7 +74,7 @@ export function TankDipRow({
             ratio={Number(dip?.volume ?? 0) / Number(tank.capacity)}
           />
         </Column>
-        <Row gap="md" flex={hasTable ? 1 : undefined}>
+        <Row gap="md" style={hasTable && { width: INPUTS_WIDTH }}>
           {hasChart && (
             <Column flex={1}>
               <QuantityInput

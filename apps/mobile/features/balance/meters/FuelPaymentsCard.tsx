@@ -2,7 +2,7 @@ import {
   Card,
   Column,
   Divider,
-  Grid,
+  createStyles,
   IconButton,
   InputError,
   KeyValueRow,
@@ -31,8 +31,6 @@ import {
   type PaymentRow,
 } from './paymentRows';
 
-const MIN_INPUT_WIDTH = 180;
-
 interface FuelPaymentsCardProps {
   model: SalesModel;
   focusOrder: FocusOrder;
@@ -58,18 +56,18 @@ export function FuelPaymentsCard(props: FuelPaymentsCardProps): ReactNode {
       <Text variant="small" tone="secondary">
         {t('fuelPayments.hint')}
       </Text>
-      <Grid minColumnWidth={MIN_INPUT_WIDTH}>
-        {paymentRows
-          .filter((row) => row.isMethodTotal)
-          .map((row) => (
-            <PaymentInput
-              key={row.id}
-              {...props}
-              row={row}
-              label={getTotalLabel(row)}
-            />
-          ))}
-      </Grid>
+
+      {paymentRows
+        .filter((row) => row.isMethodTotal)
+        .map((row) => (
+          <PaymentInput
+            key={row.id}
+            {...props}
+            row={row}
+            label={getTotalLabel(row)}
+          />
+        ))}
+
       {paymentRows
         .filter((row) => !row.isMethodTotal)
         .map((row, index) => (
@@ -96,6 +94,8 @@ export function FuelPaymentsCard(props: FuelPaymentsCardProps): ReactNode {
 interface PaymentRowProps extends FuelPaymentsCardProps {
   row: PaymentRow;
   label: string;
+  /** Between the label and the input. */
+  children?: ReactNode;
 }
 
 function PaymentInput({
@@ -103,24 +103,35 @@ function PaymentInput({
   focusOrder,
   row,
   label,
+  children,
 }: PaymentRowProps): ReactNode {
+  const styles = useStyles();
   const { updateRow } = useDraft();
   const entry = useDraftEntry(row.id);
   const showsErrors = useShowsErrors();
 
   return (
-    <AmountInput
-      {...focusOrder.getFocusProps(row.id)}
-      label={label}
-      disabled={row.isReadOnly}
-      value={getRowValues(row, entry).amount}
-      error={
-        showsErrors
-          ? parsePaymentRow(row, entry, model.context).error
-          : undefined
-      }
-      onChange={(amount) => updateRow(row, { amount })}
-    />
+    <Row gap="sm">
+      <Column flex={1}>
+        <Text variant="bodyMedium">{label}</Text>
+      </Column>
+      {children}
+      <Column style={styles.input}>
+        <AmountInput
+          hideLabel
+          {...focusOrder.getFocusProps(row.id)}
+          label={label}
+          disabled={row.isReadOnly}
+          value={getRowValues(row, entry).amount}
+          error={
+            showsErrors
+              ? parsePaymentRow(row, entry, model.context).error
+              : undefined
+          }
+          onChange={(amount) => updateRow(row, { amount })}
+        />
+      </Column>
+    </Row>
   );
 }
 
@@ -133,10 +144,7 @@ function CustomerCreditRow(props: PaymentRowProps): ReactNode {
 
   return (
     <>
-      <Row gap="sm" align="flex-end">
-        <Column flex={1}>
-          <PaymentInput {...props} />
-        </Column>
+      <PaymentInput {...props}>
         {!isReadOnly && (
           <IconButton
             icon="trash-can-outline"
@@ -147,7 +155,7 @@ function CustomerCreditRow(props: PaymentRowProps): ReactNode {
             }
           />
         )}
-      </Row>
+      </PaymentInput>
       <CreditCustomerLink
         model={model}
         row={row}
@@ -194,3 +202,7 @@ function CashRemainder({ model }: { model: SalesModel }): ReactNode {
     </>
   );
 }
+
+const useStyles = createStyles(() => ({
+  input: { maxWidth: 240, width: '55%' },
+}));

@@ -1,9 +1,9 @@
 import {
+  Button,
   Card,
   DividedRows,
   ListGroup,
   OptionPicker,
-  SectionHeader,
   TableHeader,
   type FocusOrder,
 } from '@forecount/ui';
@@ -51,24 +51,25 @@ export function MetersSection({
       focusOrder={focusOrder}
     />
   ));
-  const replaceAction = {
-    label: t('meters.replaceMeter'),
-    onPress: () => setIsChoosingNozzle(true),
-  };
+  const replaceAction = canReplaceMeter
+    ? {
+        label: t('meters.replaceMeter'),
+        onPress: () => setIsChoosingNozzle(true),
+      }
+    : undefined;
 
   return (
     <>
-      <SectionHeader
-        title={t('meters.title')}
-        action={canReplaceMeter ? replaceAction : undefined}
-      />
       {hasTable ? (
-        <ListGroup>
+        <ListGroup title={t('meters.title')} action={replaceAction}>
           <TableHeader columns={columns} />
           {nozzles}
         </ListGroup>
       ) : (
         nozzles
+      )}
+      {!hasTable && replaceAction && (
+        <Button variant="link" icon="swap-horizontal" {...replaceAction} />
       )}
       {isChoosingNozzle && (
         <OptionPicker

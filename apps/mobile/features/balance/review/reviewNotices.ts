@@ -1,3 +1,4 @@
+import { parseReadings } from '../meters/parseReadings';
 import { calculateTotal, listUnsavedSteps } from '@forecount/domain';
 import Big from 'big.js';
 
@@ -112,6 +113,37 @@ function listUnreadMeterNotices(
   ];
 }
 
+function listFuelPriceNotices(wizard: Wizard): ReviewNotice[] {
+  const { detail, inputContext } = wizard;
+  const { t } = inputContext;
+  const shiftIds = [
+    ...new Set(detail.meterSegments.map((segment) => segment.shiftId)),
+  ];
+
+  function hasOtherPrice(shiftId: string | null): boolean {
+    // Until the last shift, a later one can still take the reading of a price change.
+    const isLastShift = shiftId === shiftIds.at(-1);
+    return buildNozzleGroups({ ...wizard, shiftId })
+      .flatMap((group) => parseReadings(group, {}, inputContext))
+      .some(({ row, unitPrice, productPrice }) =>
+        row.record
+          ? unitPrice !== productPrice
+          : isLastShift && row.nextUnitPrice !== null,
+      );
+  }
+
+  return shiftIds
+    .filter(hasOtherPrice)
+    .slice(0, 1)
+    .map((shiftId) => ({
+      title: t('notices.fuelPrice.title'),
+      message: t('notices.fuelPrice.message'),
+      isBlocking: false,
+      stepName: 'sales',
+      shiftId,
+    }));
+}
+
 function listOpenShiftNotices({
   detail,
   inputContext: { t },
@@ -145,6 +177,7 @@ export function listCloseNotices(
     ? [blockingNotice]
     : [
         ...listOpenShiftNotices(wizard),
+        ...listFuelPriceNotices(wizard),
         ...listUnreadMeterNotices(wizard, shiftIds.at(-1) ?? null),
       ];
 }

@@ -27,19 +27,25 @@ export function useSaleColumns(): TableColumn[] {
     {
       key: 'quantity',
       title: t('columns.quantity'),
-      width: 136,
+      width: 128,
       align: 'right',
       stretch: true,
     },
     {
       key: 'unitPrice',
       title: t('columns.unitPrice'),
-      width: 100,
+      width: 96,
       align: 'right',
       stretch: true,
     },
-    { key: 'payment', title: t('columns.payment'), width: 124, stretch: true },
-    { key: 'amount', title: t('columns.amount'), width: 108, align: 'right' },
+    {
+      key: 'payment',
+      title: t('columns.payment'),
+      width: 120,
+      align: 'right',
+      stretch: true,
+    },
+    { key: 'amount', title: t('columns.amount'), width: 124, align: 'right' },
     { key: 'action', width: 48 },
   ];
 }

@@ -110,12 +110,13 @@ export function calculateSalesTotals(
   entries: DraftEntries,
 ): SalesTotals {
   const { context, saleRows, saleGroups, paymentRows, nozzleGroups } = model;
+  const { cashAmount, hasReadings } = calculateFuelTotals(model, entries);
   const payments = [
     ...saleRows.map((row) => parseSaleRow(row, entries[row.id], context)),
     ...paymentRows.map((row) => parsePaymentRow(row, entries[row.id], context)),
     {
       paymentMethod: 'cash',
-      amount: calculateFuelTotals(model, entries).cashAmount,
+      amount: hasReadings ? cashAmount : Math.max(cashAmount, 0),
     },
   ];
   return {

@@ -4,6 +4,7 @@ import { buildBalanceEdit } from '@forecount/domain';
 import {
   Banner,
   Card,
+  ConfirmDialog,
   showToast,
   SummaryLayout,
   Text,
@@ -47,7 +48,7 @@ export function ReviewStepScreen(): ReactNode {
 
 function ReviewStep(): ReactNode {
   const { t } = useTranslation(['balance', 'common']);
-  const { formatDateTitle } = useFormatters();
+  const { formatCurrency, formatDateTitle } = useFormatters();
   const wizard = useWizard();
   const draft = useDraft();
   const canClose = usePermission('manage_balances');
@@ -58,6 +59,7 @@ function ReviewStep(): ReactNode {
   const counter = useDenominationCounter((cashDeclared) =>
     draft.updateRow(cashRow, { cashDeclared }),
   );
+  const [cashToConfirm, setCashToConfirm] = useState<number | null>(null);
   const [isHandingOver, setIsHandingOver] = useState(false);
 
   const { detail, shift } = wizard;
@@ -73,7 +75,8 @@ function ReviewStep(): ReactNode {
     goBack();
   }
 
-  function submitCashDeclared(): Promise<void> {
+  function submitCashDeclared(isConfirmed = false): Promise<void> {
+    setCashToConfirm(null);
     return draft.submit({
       buildEdits: (entries) => {
         const cashDeclared = parseCashRow(
@@ -83,6 +86,11 @@ function ReviewStep(): ReactNode {
         ).value;
         if (cashDeclared === null) {
           focusOrder.focusInput(cashRow.id);
+          return null;
+        }
+        // Nothing was typed here, so this can be the second half of a double tap on Save.
+        if (canClose && !entries[cashRow.id] && !isConfirmed) {
+          setCashToConfirm(cashDeclared);
           return null;
         }
         return canClose
@@ -105,12 +113,15 @@ function ReviewStep(): ReactNode {
         disabled:
           earlierDraft !== undefined ||
           notices.some((notice) => notice.isBlocking),
-        onPress: submitCashDeclared,
+        onPress: () => submitCashDeclared(),
       };
     }
     return isClerkOnShift
       ? { label: t('shifts.handOver'), onPress: () => setIsHandingOver(true) }
-      : { label: t('common:actions.save'), onPress: submitCashDeclared };
+      : {
+          label: t('common:actions.save'),
+          onPress: () => submitCashDeclared(),
+        };
   }
 
   const cashSection = (
@@ -175,6 +186,17 @@ function ReviewStep(): ReactNode {
         <ExpensesReviewCard />
       </SummaryLayout>
       {counter.sheet}
+      {cashToConfirm !== null && (
+        <ConfirmDialog
+          title={t('review.confirmTitle')}
+          message={t('review.confirmMessage', {
+            amount: formatCurrency(cashToConfirm, detail.station.currency),
+          })}
+          confirmLabel={t('review.close')}
+          onConfirm={() => submitCashDeclared(true)}
+          onCancel={() => setCashToConfirm(null)}
+        />
+      )}
       {isHandingOver && shift && (
         <HandoverSheet shift={shift} onClose={() => setIsHandingOver(false)} />
       )}

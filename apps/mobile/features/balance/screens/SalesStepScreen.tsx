@@ -87,6 +87,9 @@ function SalesStep(): ReactNode {
   const sectionProps = { model, focusOrder: list.focusOrder };
   const SaleGroupView = hasTable ? SaleTableRows : SaleCard;
   const hasMeters = model.nozzleGroups.length > 0;
+  const controls = usesShifts(wizard.detail) && (
+    <ShiftControls onHandOver={() => saveSales('handover')} />
+  );
   const totalsCard = <SalesTotalsCard model={model} />;
   const fuelSections = (
     <>
@@ -101,11 +104,7 @@ function SalesStep(): ReactNode {
       scroll={false}
       title={t('sales.title')}
       subtitle={t(hasMeters ? 'meters.subtitle' : 'sales.subtitle')}
-      controls={
-        usesShifts(wizard.detail) && (
-          <ShiftControls onHandOver={() => saveSales('handover')} />
-        )
-      }
+      controls={controls}
       footerSummary={!hasSummaryColumn && <SalesFooterTotal model={model} />}
       mainAction={
         isShiftReadOnly
@@ -128,6 +127,7 @@ function SalesStep(): ReactNode {
       >
         <ProductList
           state={list}
+          controls={controls}
           columns={columns}
           renderItem={(group) => (
             <SaleGroupView {...sectionProps} group={group} />

@@ -68,6 +68,7 @@ function StockStep(): ReactNode {
   const detailRow = rows.find(({ id }) => id === focusedRowId) ?? rows[0];
   const detailCard = detailRow && <StockDetailCard row={detailRow} />;
   const skipButton = <SkipRemainingButton rows={rows} />;
+  const controls = list.isLong && skipButton;
   const provisionalNote = (
     <Banner
       title={t('stock.provisionalTitle')}
@@ -83,7 +84,7 @@ function StockStep(): ReactNode {
           label={t('stock.addReceipt')}
           onPress={() => setReceiptSheet({})}
         />
-        {!list.isLong && skipButton}
+        {skipButton}
       </Row>
       {hasTable && !hasSummaryColumn && detailCard}
       <StockReceipts onPress={(receipt) => setReceiptSheet({ receipt })} />
@@ -96,7 +97,7 @@ function StockStep(): ReactNode {
       scroll={false}
       title={t('stock.title')}
       subtitle={t('stock.subtitle')}
-      controls={list.isLong && skipButton}
+      controls={controls}
       mainAction={{ label: t('common:actions.save'), onPress: saveStock }}
     >
       <SummaryLayout
@@ -108,6 +109,7 @@ function StockStep(): ReactNode {
       >
         <ProductList
           state={list}
+          controls={controls}
           columns={columns}
           renderItem={(row) => (
             <StockRowView

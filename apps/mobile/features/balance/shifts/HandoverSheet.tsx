@@ -122,8 +122,7 @@ export function HandoverSheet({
           />
         )}
       </form.AppField>
-      {counter.link}
-      {counter.sheet}
+
       <form.Subscribe selector={(state) => state.values.cashCounted}>
         {(text) => (
           <CashDifferenceRow
@@ -132,6 +131,8 @@ export function HandoverSheet({
           />
         )}
       </form.Subscribe>
+      {counter.link}
+      {counter.sheet}
     </FormSheet>
   );
 }

@@ -1,6 +1,7 @@
 import {
   calculateLineAmount,
   getEffectivePrice,
+  QUANTITY_DECIMALS,
   type Product,
   type StockFigures,
 } from '@forecount/domain';
@@ -96,10 +97,14 @@ function VarianceNote({ product, figures }: VarianceProps): ReactNode {
     detail.businessDate,
   );
   const amount = Math.abs(calculateLineAmount(figures.variance, unitPrice));
+  const toleranceQuantity = Big(figures.toleranceQuantity).round(
+    QUANTITY_DECIMALS,
+    Big.roundDown,
+  );
   const sentences = [
     t(figures.isFlagged ? 'stock.aboveTolerance' : 'stock.withinTolerance', {
       quantity: formatters.formatQuantity(
-        figures.toleranceQuantity,
+        toleranceQuantity.toFixed(),
         product.unit,
       ),
       percentage: formatters.formatPercent(detail.varianceTolerancePct),

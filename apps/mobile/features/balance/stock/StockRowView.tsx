@@ -43,14 +43,14 @@ export function useStockColumns(): TableColumn[] {
     {
       key: 'counted',
       title: t('columns.counted'),
-      width: 136,
+      width: 144,
       align: 'right',
       stretch: true,
     },
     {
       key: 'variance',
       title: t('columns.variance'),
-      width: 140,
+      width: 144,
       align: 'right',
     },
   ];

@@ -164,6 +164,22 @@ describe('meter readings', () => {
     );
   });
 
+  it('warns on Review when a price change has no reading', async () => {
+    await renderWizard({
+      step: 'review',
+      edits: [
+        buildNozzle('0'),
+        ...buildSavedSteps(),
+        buildReading(TODAY, '30'),
+        buildPriceChange('1200', '11:00'),
+      ],
+    });
+
+    expect(
+      await screen.findByText('Some fuel is counted at another price'),
+    ).toBeOnTheScreen();
+  });
+
   it('refuses non-cash payments above the metered sales', async () => {
     await renderWizard({ edits: [buildNozzle('0')] });
     await fillField('Reading, Pump 1', '10');

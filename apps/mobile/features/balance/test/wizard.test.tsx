@@ -1,4 +1,4 @@
-import { createId } from '@forecount/domain';
+import { buildBalanceEdit, createId } from '@forecount/domain';
 import {
   buildClose,
   buildCount,
@@ -6,8 +6,9 @@ import {
   buildProduct,
   buildSale,
   buildStation,
+  STATION_ID,
 } from '@forecount/domain/test/stationFixture';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { renderApp, TODAY } from '@/test/renderApp';
 import { fillField, pressButton, selectOption } from '@/test/userActions';
@@ -269,6 +270,26 @@ describe('Review', () => {
     expect(
       await screen.findByText(/^Enter the cash you counted/),
     ).toBeOnTheScreen();
+  });
+
+  it('asks before closing with cash that was declared earlier', async () => {
+    await renderWizard({
+      step: 'review',
+      edits: [
+        ...buildSavedSteps(),
+        buildBalanceEdit(STATION_ID, TODAY, { cashDeclared: 25_000 }),
+      ],
+    });
+
+    await pressButton('Close balance');
+    expect(await screen.findByText(/250\.00 MAD of cash/)).toBeOnTheScreen();
+    await fireEvent.press(
+      within(screen.getByTestId('confirm-dialog')).getByRole('button', {
+        name: 'Close balance',
+      }),
+    );
+
+    expect(await screen.findByText('Balance closed')).toBeOnTheScreen();
   });
 
   it('leads to the first unsaved step', async () => {
