@@ -89,7 +89,7 @@ function TeamsContent(): ReactNode {
   return (
     <ScreenFrame
       scroll={false}
-      eyebrow={organisationName}
+      eyebrow={isCompact ? undefined : organisationName}
       title={t('common:navigation.teams')}
       actions={
         <InviteButton
