@@ -5,6 +5,8 @@ import {
   buildProduct,
   buildSale,
   buildStation,
+  buildUpsert,
+  getBalanceId,
   MONDAY,
   STATION_ID,
 } from '@forecount/domain/test/stationFixture';
@@ -118,16 +120,22 @@ describe("16. a removed member's device", () => {
       const { organisation, addDevice, listEvents } =
         await setUpScenario(server);
       const device = await addDevice(role);
-      const sales = Array.from({ length: MAX_PUSH_OP_COUNT + 1 }, () =>
-        buildSale(MONDAY),
+      // A deposit names no record from which the server could read its station.
+      const deposits = Array.from({ length: MAX_PUSH_OP_COUNT + 1 }, () =>
+        buildUpsert('cashMovement', {
+          balanceId: getBalanceId(MONDAY),
+          type: 'bank_deposit',
+          amount: 100,
+          currency: 'MAD',
+        }),
       );
-      await device.saveEdits(buildDraft(MONDAY), ...sales);
+      await device.saveEdits(buildDraft(MONDAY), ...deposits);
       await organisation.removeMember(device.user);
 
       await device.sync();
 
       expect(device.isRemoved).toBe(true);
-      expect((await listEvents('late_entry')).length).toBe(sales.length);
+      expect((await listEvents('late_entry')).length).toBe(deposits.length);
     },
   );
 });

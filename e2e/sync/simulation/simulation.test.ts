@@ -11,8 +11,10 @@ import { MAX_DEVICE_COUNT, planArbitrary, type Plan } from './plan';
 import { Run } from './Run';
 
 const DEFAULT_RUN_COUNT = 40;
-const REQUIRED_LABELS = [
-  ...PUSH_ENTITIES,
+const LONG_RUN_COUNT = 400;
+const REQUIRED_LABELS = [...PUSH_ENTITIES, 'closed', 'conflict', 'late_entry'];
+const LONG_RUN_LABELS = [
+  ...REQUIRED_LABELS,
   ...BALANCE_EVENT_TYPES,
   'deletion',
   'discarded_op',
@@ -69,8 +71,10 @@ it.each(seeds)('converges and loses nothing with seed %i', async (seed) => {
 afterAll(() => {
   console.log(`Runs of ${runCount} that reached each case:`, runCountsByLabel);
   if (runCount >= DEFAULT_RUN_COUNT) {
+    const labels =
+      runCount < LONG_RUN_COUNT ? REQUIRED_LABELS : LONG_RUN_LABELS;
     expect(
-      REQUIRED_LABELS.filter((label) => !runCountsByLabel[label]),
+      labels.filter((label) => !runCountsByLabel[label]),
       'cases that no run reached',
     ).toEqual([]);
   }
