@@ -1,9 +1,9 @@
 import type { Permission } from '@forecount/domain';
 import { StateMessage } from '@forecount/ui';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openDestination } from '@/navigation/openDestination';
 import { usePermission } from '@/workspace/useMember';
 
 import { ScreenFrame } from './ScreenFrame';
@@ -18,7 +18,7 @@ export function NoPermissionScreen(): ReactNode {
         message={t('states.noPermission.message')}
         action={{
           label: t('actions.goHome'),
-          onPress: () => router.replace('/'),
+          onPress: () => openDestination('/'),
         }}
       />
     </ScreenFrame>

@@ -3,6 +3,7 @@ import {
   buildStation,
 } from '@forecount/domain/test/stationFixture';
 import { screen } from '@testing-library/react-native';
+import type { Href } from 'expo-router';
 
 import { renderApp } from '@/test/renderApp';
 import { pressButton, pressOption, pressTab } from '@/test/userActions';
@@ -81,4 +82,42 @@ it('translates the navigation when the language changes', async () => {
   await pressOption('Français');
 
   expect(listTabLabels()).toContain('Accueil');
+});
+
+describe('Go to Home', () => {
+  const edits = [buildStation({ name: 'Rabat Centre' })];
+  const routes = ['/unknown', '/reports', '/late-entries'];
+
+  function listHomeTabs() {
+    return screen.getAllByRole('tab', {
+      name: 'Home',
+      includeHiddenElements: true,
+    });
+  }
+
+  it.each(routes)('returns from %s to the open workspace', async (route) => {
+    const app = await renderApp({ login: 'clerk', edits });
+    const openDatabase = jest.spyOn(
+      app.device.services.database,
+      'openDatabase',
+    );
+    await app.navigate(route as Href);
+
+    await pressButton('Go to Home');
+    await app.waitUntilIdle();
+
+    expect(app.getPathname()).toBe('/');
+    expect(listHomeTabs()).toHaveLength(1);
+    expect(openDatabase).not.toHaveBeenCalled();
+  });
+
+  it.each(routes)('opens Home after a cold start at %s', async (route) => {
+    const app = await renderApp({ login: 'clerk', edits, route });
+
+    await pressButton('Go to Home');
+    await app.waitUntilIdle();
+
+    expect(app.getPathname()).toBe('/');
+    expect(listHomeTabs()).toHaveLength(1);
+  });
 });

@@ -13,7 +13,8 @@ export function NotFoundScreen(): ReactNode {
         message={t('states.notFound.message')}
         action={{
           label: t('actions.goHome'),
-          onPress: () => router.replace('/'),
+          // replace would mount a second workspace above the open one.
+          onPress: () => router.dismissTo('/'),
         }}
       />
     </Screen>
