@@ -174,6 +174,16 @@ describe.each(targets)('$name', (target) => {
     });
   });
 
+  it('answers account_deleted to the token of a deleted account', async () => {
+    const user = await contract.signIn();
+    await user.client.deleteAccount();
+
+    await expect(user.pullPage()).rejects.toMatchObject({
+      status: 401,
+      code: 'account_deleted',
+    });
+  });
+
   it('answers 400 to a cursor that it did not issue', async () => {
     await expect(contract.owner.pullPage('yesterday')).rejects.toMatchObject({
       status: 400,

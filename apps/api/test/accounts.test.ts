@@ -45,13 +45,45 @@ it("keeps a chosen name over the provider's", async () => {
   expect((await owner.api.get('/me')).body.user.name).toBe('Chosen');
 });
 
-it('ends every session of a deleted account', async () => {
+it("reports the deletion to the account's other sessions", async () => {
   const tablet = await organisation.addMember('clerk');
   const phone = await server.signIn({ sub: tablet.subject });
 
   await tablet.api.delete('/me').expect(204);
 
-  expect(getOutcome(await phone.api.get('/me'))).toBe('401 unauthorized');
+  expect(getOutcome(await phone.api.get('/me'))).toBe('401 account_deleted');
+});
+
+it('keeps reporting the deletion after the same identity signs up again', async () => {
+  const deletedUser = await server.signIn();
+  await deletedUser.api.delete('/me').expect(204);
+
+  await server.signIn({ sub: deletedUser.subject });
+
+  expect(getOutcome(await deletedUser.api.get('/me'))).toBe(
+    '401 account_deleted',
+  );
+});
+
+it('gives a recreated user a new id and the same identityKey', async () => {
+  const first = await server.signIn();
+  const { identityKey } = (await first.api.get('/me')).body.user;
+  await first.api.delete('/me').expect(204);
+
+  const second = await server.signIn({ sub: first.subject });
+
+  expect(second.id).not.toBe(first.id);
+  expect((await second.api.get('/me')).body.user.identityKey).toBe(identityKey);
+});
+
+it('gives two identities different identityKeys', async () => {
+  const otherUser = await server.signIn();
+
+  const { user } = (await organisation.owner.api.get('/me')).body;
+
+  expect((await otherUser.api.get('/me')).body.user.identityKey).not.toBe(
+    user.identityKey,
+  );
 });
 
 it('leaves no subject, name or email of a deleted account', async () => {

@@ -46,7 +46,12 @@ it('creates a user on the first sign-in', async () => {
 
   expect(body).toEqual({
     token: expect.any(String),
-    user: { id: expect.any(String), name: 'Amina', email: 'amina@example.com' },
+    user: {
+      id: expect.any(String),
+      identityKey: expect.any(String),
+      name: 'Amina',
+      email: 'amina@example.com',
+    },
     memberships: [],
     pendingInvites: [],
   });

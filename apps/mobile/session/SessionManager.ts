@@ -1,8 +1,9 @@
 import {
   type AccountMembership,
   type ApiClient,
-  ApiError,
   createApiClient,
+  getSessionEndCode,
+  type SessionEndCode,
 } from '@forecount/api-client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
@@ -13,10 +14,10 @@ import type { DeviceServices } from '@/services/deviceServices';
 import { createServerQueryCache } from './serverQueryCache';
 import {
   applyAccount,
-  applyAccountDeletion,
   applyNewMembership,
   applyOrganisationDeletion,
   applyRemoval,
+  applySessionEnd,
   applySignIn,
   EMPTY_STORED_SESSION,
   type LocalOrganisation,
@@ -39,8 +40,6 @@ export class SessionManager {
   }));
   readonly queryCache = createServerQueryCache();
   private readonly services: DeviceServices;
-  /** Set when a deleteAccount request got no response. A 401 then confirms the deletion. */
-  private unconfirmedDeletionUserId: string | null = null;
 
   constructor(services: DeviceServices) {
     this.services = services;
@@ -76,18 +75,16 @@ export class SessionManager {
       .getState()
       .apiClient?.deleteSession()
       .catch(() => {});
-    await this.endSession({ isExpired: false });
+    await this.endSession(null);
   }
 
   /** Handles a 401 that apiClient received, unless its session has ended already. */
-  async expireSession(apiClient: ApiClient): Promise<void> {
-    if (this.store.getState().apiClient !== apiClient) {
-      return;
-    }
-    if (this.unconfirmedDeletionUserId === null) {
-      await this.endSession({ isExpired: true });
-    } else {
-      await this.recordAccountDeletion(this.unconfirmedDeletionUserId);
+  async expireSession(
+    apiClient: ApiClient,
+    endCode: SessionEndCode,
+  ): Promise<void> {
+    if (this.store.getState().apiClient === apiClient) {
+      await this.endSession(endCode);
     }
   }
 
@@ -102,8 +99,9 @@ export class SessionManager {
     try {
       return await request(apiClient);
     } catch (error) {
-      if (error instanceof ApiError && error.code === 'unauthorized') {
-        await this.expireSession(apiClient);
+      const endCode = getSessionEndCode(error);
+      if (endCode) {
+        await this.expireSession(apiClient, endCode);
       }
       throw error;
     }
@@ -114,7 +112,6 @@ export class SessionManager {
     const account = await this.sendRequest((apiClient) =>
       apiClient.getAccount(),
     );
-    this.unconfirmedDeletionUserId = null;
     // A sign-out or membership change during the request is newer than the response.
     await this.updateStored((stored) =>
       stored.account === accountAtRequest
@@ -134,17 +131,12 @@ export class SessionManager {
     );
   }
 
-  /** Also schedules the wipe of the user's files, because no 403 can trigger it afterwards. */
-  async deleteAccount(userId: string): Promise<void> {
-    try {
-      await this.sendRequest((apiClient) => apiClient.deleteAccount());
-    } catch (error) {
-      if (!(error instanceof ApiError)) {
-        this.unconfirmedDeletionUserId = userId;
-      }
-      throw error;
-    }
-    await this.recordAccountDeletion(userId);
+  /** If the response is lost, the next request's account_deleted has the same effect. */
+  deleteAccount(): Promise<void> {
+    return this.sendRequest(async (apiClient) => {
+      await apiClient.deleteAccount();
+      await this.expireSession(apiClient, 'account_deleted');
+    });
   }
 
   async deleteOrganisation(organisationId: string): Promise<void> {
@@ -204,27 +196,10 @@ export class SessionManager {
     });
   }
 
-  private async recordAccountDeletion(userId: string): Promise<void> {
-    await Promise.all([
-      this.endSession({ isExpired: false }),
-      this.updateStored((stored) => applyAccountDeletion(stored, userId)),
-    ]);
-  }
-
-  private async endSession({
-    isExpired,
-  }: {
-    isExpired: boolean;
-  }): Promise<void> {
-    this.unconfirmedDeletionUserId = null;
+  private async endSession(endCode: SessionEndCode | null): Promise<void> {
     this.store.setState({ apiClient: null });
     await Promise.all([
-      this.updateStored((stored) => ({
-        ...stored,
-        account: null,
-        removedOrganisationName: null,
-        isExpired,
-      })),
+      this.updateStored((stored) => applySessionEnd(stored, endCode)),
       this.services.secureStorage.removeItem(TOKEN_KEY),
       this.queryCache.clear(),
     ]);

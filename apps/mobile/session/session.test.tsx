@@ -1,9 +1,14 @@
-import { buildStation } from '@forecount/domain/test/stationFixture';
+import {
+  buildStation,
+  STATION_ID,
+} from '@forecount/domain/test/stationFixture';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import { TEST_LOGINS } from '@/dev/testLogins';
 import { renderApp } from '@/test/renderApp';
-import { pressButton } from '@/test/userActions';
+import { createClient } from '@/test/serverActions';
+import { fillField, pressButton } from '@/test/userActions';
 
 const edits = [buildStation({ name: 'Rabat Centre' })];
 const REMOVAL_NOTICE = 'You were removed from Atlas Stations';
@@ -94,4 +99,58 @@ it('wipes at the next sign-in when the removal happened while signed out', async
 
   expect(screen.getByText(REMOVAL_NOTICE)).toBeOnTheScreen();
   expect(app.device.databases.size).toBe(0);
+});
+
+describe('after the account is deleted on another device', () => {
+  it('wipes at the next sync and says why', async () => {
+    const app = await renderApp({ login: 'clerk', edits });
+
+    await createClient(app, 'clerk').deleteAccount();
+    await app.waitForSync();
+
+    expect(screen.getByText('Your account was deleted')).toBeOnTheScreen();
+    expect(app.device.secureItems.size).toBe(0);
+    expect(app.device.databases.size).toBe(0);
+  });
+
+  it('wipes at the next launch', async () => {
+    const app = await renderApp({ login: 'clerk', edits });
+
+    await createClient(app, 'clerk').deleteAccount();
+    await app.restart();
+
+    expect(app.device.databases.size).toBe(0);
+  });
+});
+
+it('resends the entries of a user who was lost in a restore and is invited again', async () => {
+  const app = await renderApp({ login: null, edits });
+  const { server, organisationId } = app;
+  async function joinAndSignIn() {
+    const { id } = server.createUser(TEST_LOGINS.newUser);
+    server.addMember(organisationId, id, {
+      role: 'clerk',
+      stationIds: [STATION_ID],
+    });
+    await pressButton('New user');
+    await app.waitUntilIdle();
+    return id;
+  }
+  const restoreBackup = server.createBackup(organisationId);
+  await joinAndSignIn();
+  await app.navigate('/expenses');
+  await pressButton('Add expense');
+  await fillField('Amount', '12');
+  await pressButton('Save');
+  await app.waitForSync();
+
+  restoreBackup();
+  server.revokeSessions();
+  server.usersBySubject.delete(TEST_LOGINS.newUser.subject);
+  await app.waitForSync();
+  const newUserId = await joinAndSignIn();
+
+  expect(app.listServerRecords('expense')).toMatchObject([
+    { amount: 1200, createdBy: newUserId },
+  ]);
 });

@@ -1,8 +1,12 @@
-import type { Account, AccountMembership } from '@forecount/api-client';
+import type {
+  Account,
+  AccountMembership,
+  SessionEndCode,
+} from '@forecount/api-client';
 
 /** An organisation whose data this device holds for a user. */
 export interface LocalOrganisation {
-  userId: string;
+  identityKey: string;
   organisationId: string;
   name: string;
 }
@@ -19,8 +23,8 @@ export interface StoredSession {
   pendingInviteCode: string | null;
   /** Set from a membership removal until the user dismisses its notice. */
   removedOrganisationName: string | null;
-  /** True from a 401 until the next sign-in. */
-  isExpired: boolean;
+  /** Set from a 401 or an account deletion until the next sign-in. */
+  endCode: SessionEndCode | null;
 }
 
 export const EMPTY_STORED_SESSION: StoredSession = {
@@ -30,7 +34,7 @@ export const EMPTY_STORED_SESSION: StoredSession = {
   pendingWipes: [],
   pendingInviteCode: null,
   removedOrganisationName: null,
-  isExpired: false,
+  endCode: null,
 };
 
 export function getCurrentMembership({
@@ -51,9 +55,11 @@ export function getCurrentMembership({
 }
 
 function isMemberOf(account: Account, local: LocalOrganisation): boolean {
-  return account.memberships.some(
-    ({ userId, organisationId }) =>
-      userId === local.userId && organisationId === local.organisationId,
+  return (
+    local.identityKey === account.user.identityKey &&
+    account.memberships.some(
+      ({ organisationId }) => organisationId === local.organisationId,
+    )
   );
 }
 
@@ -63,7 +69,9 @@ export function listFormerOrganisations({
   localOrganisations,
 }: StoredSession): LocalOrganisation[] {
   return localOrganisations.filter(
-    (local) => local.userId === account?.user.id && !isMemberOf(account, local),
+    (local) =>
+      local.identityKey === account?.user.identityKey &&
+      !isMemberOf(account, local),
   );
 }
 
@@ -80,15 +88,13 @@ export function applyAccount(
       ...session.localOrganisations.filter(
         (local) => !isMemberOf(account, local),
       ),
-      ...account.memberships.map(
-        ({ userId, organisationId, organisationName }) => ({
-          userId,
-          organisationId,
-          name: organisationName,
-        }),
-      ),
+      ...account.memberships.map(({ organisationId, organisationName }) => ({
+        identityKey: account.user.identityKey,
+        organisationId,
+        name: organisationName,
+      })),
     ],
-    isExpired: false,
+    endCode: null,
   };
 }
 
@@ -111,7 +117,7 @@ export function applyRemoval(
   const { account, localOrganisations } = session;
   const removed = localOrganisations.find(
     (local) =>
-      local.userId === account?.user.id &&
+      local.identityKey === account?.user.identityKey &&
       local.organisationId === organisationId,
   );
   if (!account || !removed) {
@@ -156,13 +162,22 @@ export function applyOrganisationDeletion(
   };
 }
 
-export function applyAccountDeletion(
+/** endCode is null for a sign-out. Only account_deleted schedules a wipe. */
+export function applySessionEnd(
   session: StoredSession,
-  userId: string,
+  endCode: SessionEndCode | null,
 ): StoredSession {
+  const identityKey = session.account?.user.identityKey;
   return {
     ...session,
-    ...scheduleWipes(session, (local) => local.userId === userId),
+    ...scheduleWipes(
+      session,
+      (local) =>
+        endCode === 'account_deleted' && local.identityKey === identityKey,
+    ),
+    account: null,
+    removedOrganisationName: null,
+    endCode,
   };
 }
 

@@ -11,9 +11,9 @@ import { useSessionManager, useSessionState } from './useSession';
 
 async function wipeWorkspace(
   services: DeviceServices,
-  { userId, organisationId }: LocalOrganisation,
+  { identityKey, organisationId }: LocalOrganisation,
 ): Promise<void> {
-  const workspaceId = getWorkspaceId(userId, organisationId);
+  const workspaceId = getWorkspaceId(identityKey, organisationId);
   const fileName = `${workspaceId}.db`;
   await waitForWorkspaceCloses();
   await services.openPhotoFiles(workspaceId).deleteAllPhotos();

@@ -1,4 +1,4 @@
-import type { ApiClient } from '@forecount/api-client';
+import type { ApiClient, SessionEndCode } from '@forecount/api-client';
 import {
   type OfflineStore,
   openOfflineStore,
@@ -27,8 +27,9 @@ interface WorkspaceOptions {
   services: DeviceServices;
   apiClient: ApiClient;
   userId: string;
+  identityKey: string;
   organisationId: string;
-  onUnauthorized: () => void;
+  onUnauthorized: (code: SessionEndCode) => void;
   onMembershipRemoved: () => void;
 }
 
@@ -36,11 +37,12 @@ export async function openWorkspace({
   services,
   apiClient,
   userId,
+  identityKey,
   organisationId,
   onUnauthorized,
   onMembershipRemoved,
 }: WorkspaceOptions): Promise<Workspace> {
-  const workspaceId = getWorkspaceId(userId, organisationId);
+  const workspaceId = getWorkspaceId(identityKey, organisationId);
   const fileName = `${workspaceId}.db`;
   const connection = await services.database.openDatabase(fileName);
   const store = await openOfflineStore({

@@ -33,8 +33,10 @@ export function useOpenWorkspace(organisationId: string): WorkspaceState {
           services,
           apiClient,
           userId: user.id,
+          identityKey: user.identityKey,
           organisationId,
-          onUnauthorized: () => void sessionManager.expireSession(apiClient),
+          onUnauthorized: (code) =>
+            void sessionManager.expireSession(apiClient, code),
           onMembershipRemoved: () =>
             void sessionManager.recordRemoval(organisationId),
         }),
@@ -53,7 +55,14 @@ export function useOpenWorkspace(organisationId: string): WorkspaceState {
         opening.then(({ workspace }) => workspace?.close()),
       ]);
     };
-  }, [services, sessionManager, apiClient, user.id, organisationId]);
+  }, [
+    services,
+    sessionManager,
+    apiClient,
+    user.id,
+    user.identityKey,
+    organisationId,
+  ]);
 
   return state;
 }

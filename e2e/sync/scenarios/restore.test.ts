@@ -4,7 +4,10 @@ import {
   buildExpense,
   buildProduct,
   buildSale,
+  buildUpsert,
+  getBalanceId,
   MONDAY,
+  STATION_ID,
 } from '@forecount/domain/test/stationFixture';
 import { buildClosedDay } from '@forecount/offline-store/test/stationStore';
 import { describe, expect, it } from 'vitest';
@@ -67,6 +70,41 @@ describe("18. after a restore from yesterday's backup", () => {
       expect(owner.getStatus().wasServerRestored).toBe(true);
     },
   );
+
+  it('a clerk who was lost resends their shift and its entries under a new user id', async () => {
+    const { organisation, owner, addDevice, syncToConvergence } =
+      await setUpScenario(server);
+    const restoreBackup = await organisation.createBackup();
+    const clerk = await addDevice('clerk');
+    const shift = buildUpsert('shift', {
+      balanceId: getBalanceId(MONDAY),
+      userId: clerk.user.id,
+      cashCounted: null,
+      currency: 'MAD',
+    });
+    const shiftId = shift.recordId;
+    await clerk.saveEdits(
+      buildDraft(MONDAY),
+      shift,
+      buildSale(MONDAY, { shiftId }),
+    );
+    await clerk.sync();
+    await clerk.saveEdits(buildExpense(MONDAY, { shiftId }));
+    await restoreBackup();
+    await server.dataSource.query('DELETE FROM users WHERE id = $1', [
+      clerk.user.id,
+    ]);
+
+    clerk.user = await server.signIn({ sub: clerk.user.subject });
+    await organisation.addMember(clerk.user, 'clerk', [STATION_ID]);
+    await clerk.restartApp();
+
+    expect(await syncToConvergence(clerk, owner)).toMatchObject({
+      shift: [{ userId: clerk.user.id }],
+      saleLine: [{ shiftId }],
+      expense: [{ shiftId }],
+    });
+  });
 
   it('a lost photo is uploaded again', async () => {
     const { organisation, owner } = await setUpScenario(server);

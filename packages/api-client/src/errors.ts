@@ -38,3 +38,11 @@ export class UnexpectedResponseError extends Error {
     this.status = status;
   }
 }
+
+/** The codes with which the server ends a session. */
+export type SessionEndCode = 'unauthorized' | 'account_deleted';
+
+export function getSessionEndCode(error: unknown): SessionEndCode | null {
+  const code = error instanceof ApiError ? error.code : null;
+  return code === 'unauthorized' || code === 'account_deleted' ? code : null;
+}

@@ -7,6 +7,7 @@ const STATUS_BY_ERROR_CODE = {
   invalid_image: 400,
   provider_not_configured: 400,
   unauthorized: 401,
+  account_deleted: 401,
   invalid_identity_token: 401,
   forbidden: 403,
   membership_removed: 403,

@@ -31,10 +31,12 @@ function createMemoryDatabases(): DatabaseService {
 
 /** Returns the app connected to an in-memory server, above its mode control. */
 export function createMemoryRoot(services: DeviceServices): ComponentType {
-  const server = new MemoryServer({
+  const server: MemoryServer = new MemoryServer({
     readUploadedFile: ({ userId, organisationId, photoId }) =>
       services
-        .openPhotoFiles(getWorkspaceId(userId, organisationId))
+        .openPhotoFiles(
+          getWorkspaceId(server.getUser(userId).identityKey, organisationId),
+        )
         .readPhoto(photoId),
   });
   const seeding = seedMemoryServer(server);

@@ -75,6 +75,7 @@ export class ServerState {
   createUser({ subject, name, email }: Identity): User {
     const user = this.usersBySubject.get(subject) ?? {
       id: createId(),
+      identityKey: subject,
       name: name ?? null,
       email: email?.toLowerCase() ?? null,
     };
@@ -86,7 +87,7 @@ export class ServerState {
     const user = [...this.usersBySubject.values()].find(
       ({ id }) => id === userId,
     );
-    assertRequest(user, 401, 'unauthorized');
+    assertRequest(user, 401, userId ? 'account_deleted' : 'unauthorized');
     return user;
   }
 

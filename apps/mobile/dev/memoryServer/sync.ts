@@ -20,8 +20,8 @@ interface Cursor {
   commitIds: string[];
 }
 
-function getAccessKey({ role, stationIds }: Member): string {
-  return [role, ...[...stationIds].sort()].join('_');
+function getAccessKey({ userId, role, stationIds }: Member): string {
+  return [userId, role, ...[...stationIds].sort()].join('_');
 }
 
 function parseCursor(text: string): Cursor {

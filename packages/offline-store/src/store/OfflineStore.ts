@@ -17,6 +17,7 @@ import type { PhotoFiles } from './photoFiles';
 import { queueEdits } from './queueEdits';
 import { loadStoredSyncState } from './syncState';
 import type { ChangeTopic, Transaction } from './transaction';
+import { applyUserIdChange } from './userIdChange';
 
 /** With synchronous = full, a commit survives a power cut. */
 const CONNECTION_PRAGMAS =
@@ -195,7 +196,9 @@ export async function openOfflineStore(
       entryCounts: await countEntries(session),
       isWiped: false,
     }));
-    return new OfflineStore(database, snapshot, options);
+    const store = new OfflineStore(database, snapshot, options);
+    await store.write(applyUserIdChange);
+    return store;
   } catch (error) {
     await database.close();
     throw error;

@@ -1,3 +1,5 @@
+import { getSessionEndCode, type SessionEndCode } from '@forecount/api-client';
+
 import { Emitter } from '../store/Emitter';
 import type { OfflineStore } from '../store/OfflineStore';
 import { updateSyncState } from '../store/syncState';
@@ -16,7 +18,7 @@ export interface SyncEngineOptions {
   store: OfflineStore;
   apiClient: SyncApiClient;
   /** The session has ended. The engine has stopped, and unsent work is kept. */
-  onUnauthorized?: () => void;
+  onUnauthorized?: (code: SessionEndCode) => void;
   /** The engine has sent the unsent work, wiped the rows and photos, and stopped. */
   onMembershipRemoved?: () => void;
   onSyncFailure?: (failure: SyncFailure) => void;
@@ -211,9 +213,10 @@ export class SyncEngine {
       this.isServerReachable = !isConnectionFailure(error);
       this.lastFailureCode = failure.code;
     }
-    if (hasErrorCode(error, 'unauthorized')) {
+    const sessionEndCode = getSessionEndCode(error);
+    if (sessionEndCode) {
       this.stop();
-      this.options.onUnauthorized?.();
+      this.options.onUnauthorized?.(sessionEndCode);
     } else {
       this.context.reportFailure(failure);
     }

@@ -1,4 +1,8 @@
 import { InitialSchema1799530000000 } from './1799530000000-InitialSchema';
+import { KeepDeletedAccountSessions1799533488493 } from './1799533488493-KeepDeletedAccountSessions';
 
 /** Listed explicitly, because the production bundle cannot load files by pattern. */
-export const migrations = [InitialSchema1799530000000];
+export const migrations = [
+  InitialSchema1799530000000,
+  KeepDeletedAccountSessions1799533488493,
+];

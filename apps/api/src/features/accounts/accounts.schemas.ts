@@ -7,6 +7,10 @@ import { accountMembershipSchema } from '../memberships/memberships.schemas';
 const userSchema = z
   .object({
     id: idSchema,
+    identityKey: z.string().meta({
+      description:
+        'Opaque, and fixed for one identity at one provider. It names the files on a device, because id changes when a restore loses the user.',
+    }),
     name: z.string().nullable(),
     email: z.string().nullable(),
   })

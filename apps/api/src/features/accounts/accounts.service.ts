@@ -25,7 +25,7 @@ import type { Account } from './accounts.schemas';
 import { attemptRevocation } from './appleRevocations';
 import { PendingRevocationEntity } from './entities/pendingRevocation.entity';
 import { UserEntity } from './entities/user.entity';
-import { requireUser, runUserTransaction } from './users';
+import { getIdentityKey, requireUser, runUserTransaction } from './users';
 
 const REVOCATION_RETRY_DAYS = 30;
 
@@ -57,7 +57,8 @@ export function getAccount({
   getCurrentTime,
 }: UserContext): Promise<Account> {
   return dataSource.transaction('REPEATABLE READ', async (manager) => {
-    const { id, name, email } = await requireUser(manager, userId);
+    const user = await requireUser(manager, userId);
+    const { id, name, email } = user;
     const memberships = await listActiveMemberships(manager, userId);
     const joinedIds = new Set(
       memberships.map(({ organisationId }) => organisationId),
@@ -72,7 +73,11 @@ export function getAccount({
     for (const invite of acceptableInvites) {
       pendingInvites.push(await describeInvite(manager, invite));
     }
-    return { user: { id, name, email }, memberships, pendingInvites };
+    return {
+      user: { id, identityKey: getIdentityKey(user), name, email },
+      memberships,
+      pendingInvites,
+    };
   });
 }
 
@@ -156,7 +161,7 @@ async function leaveOrganisations(
   }
 }
 
-/** Deletes the identity and, by cascade, the sessions. Business records stay. */
+/** Deletes the identity, which unlinks its sessions. Business records stay. */
 export async function deleteAccount(context: UserContext): Promise<void> {
   const { appleRefreshToken } = await runUserTransaction(
     context,

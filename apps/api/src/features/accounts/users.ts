@@ -5,6 +5,7 @@ import type { EntityManager, FindOneOptions } from 'typeorm';
 import type { Dependencies } from '../../dependencies';
 import type { UserContext } from '../../http/defineRoute';
 import { HttpError } from '../../http/httpError';
+import { hashText } from '../auth/hashing';
 import { UserEntity } from './entities/user.entity';
 
 export type Identity = Pick<
@@ -34,6 +35,16 @@ export async function upsertUser(
   return users.findOneByOrFail({ provider, subject });
 }
 
+/** Derived and never stored, so it survives a restore and links no record to a deleted account. */
+export function getIdentityKey({ provider, subject }: Identity): string {
+  return hashText(`${provider}:${subject}`);
+}
+
+/** A device that receives this error deletes all data of its user. */
+export function createAccountDeletedError(): HttpError {
+  return new HttpError('account_deleted', 'account has been deleted');
+}
+
 export async function requireUser(
   manager: EntityManager,
   id: string,
@@ -41,7 +52,7 @@ export async function requireUser(
 ): Promise<UserEntity> {
   const user = await manager.findOne(UserEntity, { where: { id }, lock });
   if (!user) {
-    throw new HttpError('unauthorized', 'account has been deleted');
+    throw createAccountDeletedError();
   }
   return user;
 }

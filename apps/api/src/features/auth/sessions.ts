@@ -5,6 +5,7 @@ import { MoreThan, type EntityManager } from 'typeorm';
 import type { Dependencies } from '../../dependencies';
 import { HttpError } from '../../http/httpError';
 import { addDaysToInstant } from '../../time';
+import { createAccountDeletedError } from '../accounts/users';
 import { SessionEntity } from './entities/session.entity';
 import { hashText } from './hashing';
 
@@ -30,7 +31,7 @@ export async function createSession(
 export async function authenticateSession(
   { dataSource, getCurrentTime }: Dependencies,
   authorization = '',
-): Promise<SessionEntity> {
+): Promise<{ userId: string; tokenHash: string }> {
   const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
   if (!token) {
     throw new HttpError('unauthorized', 'bearer token is missing');
@@ -45,13 +46,16 @@ export async function authenticateSession(
   if (!session) {
     throw new HttpError('unauthorized', 'bearer token is unknown or expired');
   }
+  if (session.userId === null) {
+    throw createAccountDeletedError();
+  }
   if (session.expiresAt < addDaysToInstant(now, SESSION_IDLE_DAYS - 1)) {
     await sessions.update(
       { tokenHash },
       { expiresAt: addDaysToInstant(now, SESSION_IDLE_DAYS) },
     );
   }
-  return session;
+  return { userId: session.userId, tokenHash };
 }
 
 export async function deleteSession(

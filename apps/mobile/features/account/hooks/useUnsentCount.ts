@@ -7,5 +7,5 @@ export function useUnsentCount(): (organisationId: string) => number {
   const { user } = useSession();
   const counts = useUnsentCounts();
   return (organisationId) =>
-    counts[getWorkspaceId(user.id, organisationId)] ?? 0;
+    counts[getWorkspaceId(user.identityKey, organisationId)] ?? 0;
 }

@@ -4,7 +4,6 @@ import {
   ListGroup,
   ListRow,
   Screen,
-  showToast,
   Skeleton,
 } from '@forecount/ui';
 import { type ReactNode, useState } from 'react';
@@ -38,11 +37,6 @@ export function DeleteAccountScreen(): ReactNode {
   const sessionManager = useSessionManager();
   const solelyOwnedQuery = useSolelyOwnedOrganisations();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function deleteAccount(): Promise<void> {
-    await sessionManager.deleteAccount(user.id);
-    showToast(t('deleteAccount.done'));
-  }
 
   return (
     <Screen
@@ -84,7 +78,7 @@ export function DeleteAccountScreen(): ReactNode {
           message={t('deleteAccount.confirmMessage')}
           expectedText={t('deleteAccount.confirmWord')}
           confirmLabel={t('deleteAccount.confirm')}
-          onConfirm={deleteAccount}
+          onConfirm={() => sessionManager.deleteAccount()}
           onClose={() => setIsConfirming(false)}
         />
       )}

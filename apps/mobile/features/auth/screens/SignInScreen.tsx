@@ -17,7 +17,7 @@ export function SignInScreen(): ReactNode {
   const { colors, sizes } = useTheme();
   const { SignInButtons } = useServices();
   const sessionManager = useSessionManager();
-  const isExpired = useSessionState((state) => state.stored.isExpired);
+  const endCode = useSessionState((state) => state.stored.endCode);
   const getErrorMessage = useErrorMessage();
   const {
     mutate: signIn,
@@ -34,11 +34,17 @@ export function SignInScreen(): ReactNode {
 
   return (
     <AuthLayout title={t('signIn.title')} subtitle={t('signIn.subtitle')}>
-      {isExpired && !error && (
+      {endCode === 'unauthorized' && !error && (
         <Banner
           tone="warning"
           title={t('signIn.expiredTitle')}
           message={t('signIn.expiredMessage')}
+        />
+      )}
+      {endCode === 'account_deleted' && !error && (
+        <Banner
+          title={t('signIn.deletedTitle')}
+          message={t('signIn.deletedMessage')}
         />
       )}
       {error && (

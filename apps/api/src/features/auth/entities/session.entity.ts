@@ -8,10 +8,11 @@ export class SessionEntity {
   @PrimaryColumn('text')
   tokenHash: string;
 
-  @Column('uuid')
-  @ForeignKey(() => UserEntity, { onDelete: 'CASCADE' })
+  /** Null once the account is deleted. Until expiresAt, the row tells its device to delete its data. */
+  @Column('uuid', { nullable: true })
+  @ForeignKey(() => UserEntity, { onDelete: 'SET NULL' })
   @Index()
-  userId: string;
+  userId: string | null;
 
   @Column('timestamptz')
   @Index()
