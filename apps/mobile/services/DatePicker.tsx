@@ -1,64 +1,112 @@
+import { getLocalTime } from '@forecount/domain';
 import { Button, type DatePickerProps, Sheet, useTheme } from '@forecount/ui';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
-/** The picker works in the device's zone, so dates are converted in that zone. */
-function convertToDateString(date: Date): string {
-  return dayjs(date).format('YYYY-MM-DD');
+/** iOS takes the hour cycle from the locale, and the app shows 24-hour times. */
+const TIME_LOCALE = 'en-GB';
+
+interface PickerOptions {
+  mode: DatePickerProps['mode'];
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  timeZoneName?: string;
 }
 
-export function NativeDatePicker({
-  label,
+/** A time is picked in UTC, which skips no hour, and a date at noon in the device's zone. */
+function buildOptions({
+  mode,
   value,
   min,
   max,
-  onChange,
-  onDismiss,
-}: DatePickerProps): ReactNode {
-  const { t, i18n } = useTranslation();
-  const { colors, colorScheme } = useTheme();
-  const [selectedDate, setSelectedDate] = useState(() =>
-    dayjs(value || max || min)
+}: DatePickerProps): PickerOptions {
+  if (mode === 'time') {
+    return {
+      mode,
+      value: new Date(`2000-01-01T${value || '12:00'}:00Z`),
+      timeZoneName: 'UTC',
+    };
+  }
+  return {
+    mode,
+    value: dayjs(value || max || min)
       .hour(12)
       .toDate(),
-  );
-  const dateProps = {
-    value: selectedDate,
     minimumDate: min ? dayjs(min).toDate() : undefined,
     maximumDate: max ? dayjs(max).endOf('day').toDate() : undefined,
   };
+}
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...dateProps}
-        onValueChange={(_event, date) => onChange(convertToDateString(date))}
-        onDismiss={onDismiss}
-      />
-    );
-  }
+function formatSelection(mode: DatePickerProps['mode'], date: Date): string {
+  return mode === 'time'
+    ? getLocalTime(date, 'UTC')
+    : dayjs(date).format('YYYY-MM-DD');
+}
 
-  // The iOS calendar also reports a change of month, so the choice is confirmed.
+/** Opens the dialog once. The library's component resets it whenever a callback changes. */
+function AndroidPicker(props: DatePickerProps): ReactNode {
+  const { mode } = props;
+  const selectDate = useEffectEvent((date: Date) =>
+    props.onChange(formatSelection(mode, date)),
+  );
+  const dismissPicker = useEffectEvent(() => props.onDismiss());
+  const [options] = useState(() => buildOptions(props));
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...options,
+      is24Hour: true,
+      onValueChange: (_event, date) => selectDate(date),
+      onDismiss: () => dismissPicker(),
+      onError: () => dismissPicker(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(options.mode);
+  }, [options]);
+
+  return null;
+}
+
+/** The control reports every change of month or wheel, so the choice is confirmed. */
+function IosPicker(props: DatePickerProps): ReactNode {
+  const { mode, label, onChange, onDismiss } = props;
+  const { t, i18n } = useTranslation();
+  const { colors, colorScheme } = useTheme();
+  const options = buildOptions(props);
+  const [selectedDate, setSelectedDate] = useState(options.value);
+
   return (
-    <Sheet title={label} onClose={onDismiss}>
+    <Sheet
+      title={label}
+      onClose={onDismiss}
+      footer={
+        <Button
+          label={t('actions.done')}
+          onPress={() => onChange(formatSelection(mode, selectedDate))}
+        />
+      }
+    >
       <DateTimePicker
-        {...dateProps}
-        display="inline"
-        locale={i18n.language}
+        {...options}
+        testID="date-picker"
+        value={selectedDate}
+        display={mode === 'time' ? 'spinner' : 'inline'}
+        locale={mode === 'time' ? TIME_LOCALE : i18n.language}
         accentColor={colors.accent}
         themeVariant={colorScheme}
-        style={styles.calendar}
+        style={styles.picker}
         onValueChange={(_event, date) => setSelectedDate(date)}
-      />
-      <Button
-        label={t('actions.done')}
-        onPress={() => onChange(convertToDateString(selectedDate))}
       />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });
+export const NativeDatePicker =
+  Platform.OS === 'android' ? AndroidPicker : IosPicker;
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

@@ -10,9 +10,13 @@ import type { PhotoPickResult } from '@/services/photoPicker';
 
 export const TEST_JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
 
-function TestDatePicker({ value, onChange }: DatePickerProps) {
+function TestDatePicker({ mode, value, onChange }: DatePickerProps) {
   return (
-    <TextInput testID="date-picker" value={value} onChangeText={onChange} />
+    <TextInput
+      testID={`${mode}-picker`}
+      value={value}
+      onChangeText={onChange}
+    />
   );
 }
 

@@ -31,6 +31,11 @@ export async function selectDate(fieldLabel: Name, date: string) {
   await fireEvent.changeText(screen.getByTestId('date-picker'), date);
 }
 
+export async function selectTime(fieldLabel: Name, time: string) {
+  await pressButton(fieldLabel);
+  await fireEvent.changeText(screen.getByTestId('time-picker'), time);
+}
+
 export async function fillField(label: Name, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -61,7 +61,6 @@ export * from './records/changedEdits';
 export * from './attention/attentionItems';
 export * from './attention/balanceAttention';
 export * from './fuel/priceSchedule';
-export * from './dates/timeInput';
 export * from './money/percentChange';
 export * from './cash/denominations';
 export * from './customers/ageing';

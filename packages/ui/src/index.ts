@@ -21,11 +21,11 @@ export { getErrorMessage } from './forms/getErrorMessage';
 export { submitForm } from './forms/submitForm';
 export { useAppForm, withForm } from './forms/useAppForm';
 export { CodeInput } from './inputs/CodeInput';
+export { DateInput } from './inputs/DateInput';
 export {
-  DateInput,
   DatePickerProvider,
   type DatePickerProps,
-} from './inputs/DateInput';
+} from './inputs/DatePickerProvider';
 export { InputError, InputFrame } from './inputs/InputFrame';
 export { NumberInput, type NumberInputProps } from './inputs/NumberInput';
 export { matchesSearch, type Option } from './inputs/options';

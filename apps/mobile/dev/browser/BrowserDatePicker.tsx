@@ -3,6 +3,7 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export function BrowserDatePicker({
+  mode,
   label,
   value,
   min,
@@ -14,7 +15,7 @@ export function BrowserDatePicker({
   const theme = useTheme();
   const inputRef = useRef<HTMLInputElement>(null);
 
-  function submitDate(): void {
+  function submitValue(): void {
     if (inputRef.current?.reportValidity()) {
       onChange(inputRef.current.value);
     }
@@ -24,10 +25,10 @@ export function BrowserDatePicker({
     <Sheet title={label} onClose={onDismiss}>
       <input
         ref={inputRef}
-        type="date"
+        type={mode}
         required
         aria-label={label}
-        data-testid="date-picker"
+        data-testid={`${mode}-picker`}
         defaultValue={value}
         min={min}
         max={max}
@@ -42,7 +43,7 @@ export function BrowserDatePicker({
           padding: theme.spacing.lg,
         }}
       />
-      <Button label={t('actions.done')} onPress={submitDate} />
+      <Button label={t('actions.done')} onPress={submitValue} />
     </Sheet>
   );
 }

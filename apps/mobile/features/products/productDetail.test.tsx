@@ -18,6 +18,7 @@ import {
   pressButton,
   pressOption,
   selectDate,
+  selectTime,
 } from '@/test/userActions';
 
 function renderDetail(...edits: RecordEdit[]) {
@@ -79,13 +80,26 @@ it('schedules a price without changing the current one', async () => {
   await pressButton(/Price changes/);
   await fillField('New price', '12,80');
   await selectDate('Effective date', '2027-01-15');
-  await fillField('Time', '14h30');
+  await selectTime('Time', '14:30');
   await pressButton('Save');
 
   expect(
     await screen.findByText('12.80 from 15 Jan 2027 at 14:30'),
   ).toBeOnTheScreen();
   expect(screen.getByText('10.00 MAD / L')).toBeOnTheScreen();
+});
+
+it('schedules a price for the whole day after its time is cleared', async () => {
+  await renderDetail();
+
+  await pressButton(/Price changes/);
+  await fillField('New price', '12,80');
+  await selectDate('Effective date', '2027-01-15');
+  await selectTime('Time', '14:30');
+  await pressButton('Clear');
+  await pressButton('Save');
+
+  expect(await screen.findByText('12.80 from 15 Jan 2027')).toBeOnTheScreen();
 });
 
 it('cancels only a future price change', async () => {

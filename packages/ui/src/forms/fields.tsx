@@ -9,6 +9,7 @@ import {
 } from '../inputs/SegmentedControl';
 import { MultiSelect, Select, type SelectBaseProps } from '../inputs/Select';
 import { TextInput, type TextInputProps } from '../inputs/TextInput';
+import { TimeInput, type TimeInputProps } from '../inputs/TimeInput';
 import { SwitchRow, type SwitchRowProps } from '../lists/SwitchRow';
 import { useFieldBinding } from './useFieldBinding';
 
@@ -58,6 +59,11 @@ export function SegmentedField(
 export function DateField(props: FieldProps<DateInputProps>): ReactNode {
   const binding = useFieldBinding<string, ViewInstance>(props);
   return <DateInput {...props} {...binding} />;
+}
+
+export function TimeField(props: FieldProps<TimeInputProps>): ReactNode {
+  const binding = useFieldBinding<string, ViewInstance>(props);
+  return <TimeInput {...props} {...binding} />;
 }
 
 export function SwitchField(props: FieldProps<SwitchRowProps>): ReactNode {

@@ -8,6 +8,7 @@ import {
   SelectField,
   SwitchField,
   TextField,
+  TimeField,
 } from './fields';
 import { fieldContext, formContext } from './formContexts';
 import { SubmitButton } from './SubmitButton';
@@ -23,6 +24,7 @@ const formHook = createFormHook({
     SelectField,
     SwitchField,
     TextField,
+    TimeField,
   },
   formComponents: { SubmitButton },
 });

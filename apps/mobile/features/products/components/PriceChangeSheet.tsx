@@ -1,4 +1,4 @@
-import { parseTimeInput, type Station } from '@forecount/domain';
+import type { Station } from '@forecount/domain';
 import { FormSheet, Grid, showToast, Text, useAppForm } from '@forecount/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,17 +35,13 @@ export function PriceChangeSheet({
     effectiveTime: '',
   });
 
-  const timeSchema = z
-    .string()
-    .transform(parseTimeInput)
-    .pipe(z.string(t('prices.timeInvalid')));
   const schema = z.object({
     unitPrice: fields.unitPrice(station.currency),
     effectiveDate: z.string(),
     // A change at midnight covers the whole day, and needs no extra meter reading.
-    effectiveTime: fields
-      .optional(timeSchema)
-      .transform((time) => (time === '00:00' ? null : time)),
+    effectiveTime: z
+      .string()
+      .transform((time) => (time === '' || time === '00:00' ? null : time)),
   });
   const form = useAppForm({
     defaultValues,
@@ -94,11 +90,9 @@ export function PriceChangeSheet({
         </form.AppField>
         <form.AppField name="effectiveTime">
           {(field) => (
-            <field.TextField
+            <field.TimeField
               label={t('prices.time')}
               placeholder={t('prices.timePlaceholder')}
-              keyboardType="numbers-and-punctuation"
-              autoCorrect={false}
             />
           )}
         </form.AppField>
