@@ -58,6 +58,7 @@ export { ConfirmDialog } from './overlays/ConfirmDialog';
 export { MultiOptionPicker, OptionPicker } from './overlays/OptionPicker';
 export { Overlay } from './overlays/Overlay';
 export { Sheet, type SheetProps } from './overlays/Sheet';
+export { useWindowInsets } from './overlays/windowInsets';
 export { Icon, type IconName } from './primitives/Icon';
 export { Logo } from './primitives/Logo';
 export { Text, type TextProps } from './primitives/Text';

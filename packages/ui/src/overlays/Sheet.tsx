@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/IconButton';
 import { ScrollArea } from '../layout/ScrollArea';
@@ -14,6 +13,7 @@ import { useLabels } from '../theme/labels';
 import { useGutters } from '../theme/useGutters';
 import { useWidthClass } from '../theme/useWidthClass';
 import { Overlay } from './Overlay';
+import { useWindowInsets } from './windowInsets';
 
 export interface SheetProps {
   title: string;
@@ -46,7 +46,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const labels = useLabels();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const isCompact = useWidthClass() === 'compact';
   const paddingHorizontal = useGutters().card;
   const panelStyle = isCompact

@@ -7,11 +7,11 @@ import {
   StateMessage,
   Text,
   useTheme,
+  useWindowInsets,
 } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePhoto } from '../hooks/usePhoto';
 import { PHOTO_FAILURE_ICONS } from '../models/photoFailureIcons';
@@ -25,7 +25,7 @@ interface PhotoViewerProps {
 export function PhotoViewer({ photoId, onClose }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation(['photos', 'common']);
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingRight: insets.right,
