@@ -1,8 +1,9 @@
-import type {
-  BalanceContent,
-  BalanceDetail,
-  Product,
-  ProductStockFigures,
+import {
+  sortByKey,
+  type BalanceContent,
+  type BalanceDetail,
+  type Product,
+  type ProductStockFigures,
 } from '@forecount/domain';
 
 export type StockRow = ProductStockFigures & { product: Product };
@@ -48,9 +49,8 @@ function getStockPriority({
 
 /** Lists flagged variances first, then other variances, matching counts and uncounted products. */
 export function listStockRows({ stock, products }: BalanceDetail): StockRow[] {
-  return attachProducts(stock, products).sort(
-    (first, second) =>
-      getStockPriority(second) - getStockPriority(first) ||
-      first.productId.localeCompare(second.productId),
+  const rows = attachProducts(stock, products);
+  return sortByKey(rows, ({ productId }) => productId).sort(
+    (first, second) => getStockPriority(second) - getStockPriority(first),
   );
 }
