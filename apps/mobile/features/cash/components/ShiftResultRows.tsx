@@ -1,5 +1,9 @@
-import { type BalanceDetail, calculateCashShortage } from '@forecount/domain';
-import { Avatar, Badge, DividedRows, ListRow } from '@forecount/ui';
+import {
+  type BalanceDetail,
+  type BalanceSummary,
+  calculateCashShortage,
+} from '@forecount/domain';
+import { Avatar, Badge, DividedRows, ListRow, Text } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,39 +20,18 @@ export function ShiftResultRows({
   detail: BalanceDetail;
 }): ReactNode {
   const { t } = useTranslation('cash');
-  const { formatAmount } = useFormatters();
   const getUserName = useUserName();
   const { currency } = detail.station;
   const { shifts } = detail.summary;
 
   return (
     <DividedRows>
-      {shifts.map(({ shiftId, userId, cashExpected, cashCounted }, index) => (
-        <ListRow
-          key={shiftId}
-          testID="shift-result"
-          leading={<Avatar name={getUserName(userId)} />}
-          title={t('shifts.name', {
-            number: index + 1,
-            name: getUserName(userId),
-          })}
-          subtitle={t(
-            cashCounted === null ? 'shifts.expected' : 'shifts.counted',
-            {
-              expected: formatAmount(cashExpected, currency),
-              counted: formatAmount(cashCounted ?? 0, currency),
-            },
-          )}
-          trailing={
-            cashCounted === null ? (
-              <Badge tone="accent" label={t('shifts.open')} />
-            ) : (
-              <CashDifferenceBadge
-                shortage={calculateCashShortage(cashExpected, cashCounted)}
-                currency={currency}
-              />
-            )
-          }
+      {shifts.map((shift, index) => (
+        <ShiftResultRow
+          key={shift.shiftId}
+          shift={shift}
+          number={index + 1}
+          currency={currency}
         />
       ))}
       {listMultiShiftTotals(shifts).map(({ userId, shiftCount, shortage }) => (
@@ -64,5 +47,49 @@ export function ShiftResultRows({
         />
       ))}
     </DividedRows>
+  );
+}
+
+interface ShiftResultRowProps {
+  shift: BalanceSummary['shifts'][number];
+  number: number;
+  currency: string;
+}
+
+function ShiftResultRow({
+  shift: { userId, cashExpected, cashCounted },
+  number,
+  currency,
+}: ShiftResultRowProps): ReactNode {
+  const { t } = useTranslation('cash');
+  const { formatAmount } = useFormatters();
+  const getUserName = useUserName();
+  const expected = formatAmount(cashExpected, currency);
+
+  return (
+    <ListRow
+      testID="shift-result"
+      leading={<Avatar name={getUserName(userId)} />}
+      title={t('shifts.name', { number, name: getUserName(userId) })}
+      trailing={
+        cashCounted === null ? (
+          <Badge tone="accent" label={t('shifts.open')} />
+        ) : (
+          <CashDifferenceBadge
+            shortage={calculateCashShortage(cashExpected, cashCounted)}
+            currency={currency}
+          />
+        )
+      }
+    >
+      <Text variant="small" tone="secondary" tabular>
+        {cashCounted === null
+          ? t('shifts.expected', { expected })
+          : t('shifts.counted', {
+              expected,
+              counted: formatAmount(cashCounted, currency),
+            })}
+      </Text>
+    </ListRow>
   );
 }
