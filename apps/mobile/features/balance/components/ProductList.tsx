@@ -29,7 +29,7 @@ interface ProductListProps<Item extends ProductItem> {
 }
 
 export function ProductList<Item extends ProductItem>({
-  state: { listItems, isLong, searchText, setSearchText, setList },
+  state: { listItems, isLong, searchText, setSearchText, setList, onScroll },
   columns,
   renderItem,
   controls,
@@ -90,6 +90,7 @@ export function ProductList<Item extends ProductItem>({
             renderItem(item)
           )
         }
+        onScroll={onScroll}
         onRefresh={syncNow}
         ListHeaderComponent={
           hasScrollingControls || hasSections ? listHeader : undefined

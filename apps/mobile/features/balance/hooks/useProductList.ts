@@ -1,3 +1,4 @@
+import { useStepLayout } from './useStepLayout';
 import {
   groupItems,
   type Product,
@@ -9,7 +10,7 @@ import {
   type FocusOrder,
   type ListRef,
 } from '@forecount/ui';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 /** A longer list gets a search field and category sections. */
 const MAX_SHORT_LIST_LENGTH = 12;
@@ -27,9 +28,29 @@ export interface ProductListState<Item extends ProductItem> {
   searchText: string;
   setSearchText: (text: string) => void;
   setList: (list: ListRef<Item | ProductCategory> | null) => void;
+  onScroll: () => void;
   focusOrder: FocusOrder;
   /** Scrolls to an input and focuses it, also when its row is filtered out or not mounted. */
   revealInput: (inputId: string) => void;
+}
+
+/**
+ * Keeps the first visible item in view when table rows become cards, which are
+ * taller, or the reverse. Returns the list's scroll handler.
+ */
+function useScrollAnchor<Item>(list: ListRef<Item> | null): () => void {
+  const { hasTable } = useStepLayout();
+  const anchorIndex = useRef(0);
+
+  useEffect(() => {
+    if (anchorIndex.current > 0) {
+      void list?.scrollToIndex({ index: anchorIndex.current, animated: false });
+    }
+  }, [hasTable, list]);
+
+  return () => {
+    anchorIndex.current = list?.getFirstVisibleIndex() ?? 0;
+  };
 }
 
 /** headerInputIds are the inputs above the first product. */
@@ -42,6 +63,8 @@ export function useProductList<Item extends ProductItem>(
   );
   const [searchText, setSearchText] = useState('');
   const [revealRequest, setRevealRequest] = useState<{ inputId: string }>();
+
+  const onScroll = useScrollAnchor(list);
 
   const isLong = items.length > MAX_SHORT_LIST_LENGTH || searchText !== '';
   const matchingItems = items.filter(({ product }) =>
@@ -84,8 +107,12 @@ export function useProductList<Item extends ProductItem>(
     listItems,
     isLong,
     searchText,
-    setSearchText,
+    setSearchText: (text) => {
+      setSearchText(text);
+      list?.scrollToTop({ animated: false });
+    },
     setList,
+    onScroll,
     focusOrder,
     revealInput,
   };

@@ -19,12 +19,17 @@ export function StockDetailCard({ row }: { row: StockRow }): ReactNode {
   const wizard = useWizard();
   const { t } = wizard.inputContext;
   const { formatQuantity } = wizard.inputContext.formatters;
-  const { figures } = parseStockRow(row, useDraftEntry(row.id), wizard);
+  const { status, figures } = parseStockRow(row, useDraftEntry(row.id), wizard);
   const { product } = row;
+  const isEntered = status === 'counted' || status === 'notCounted';
 
   return (
     <Card title={product.name} testID="stock-detail">
-      <VarianceFigure product={product} figures={figures} />
+      {isEntered ? (
+        <VarianceFigure product={product} figures={figures} />
+      ) : (
+        <Figure size="medium" tone="secondary" value={t('stock.toCount')} />
+      )}
       <KeyValueRow
         label={t('columns.opening')}
         value={formatQuantity(figures.opening)}
@@ -48,8 +53,12 @@ export function StockDetailCard({ row }: { row: StockRow }): ReactNode {
           value={formatQuantity(figures.closingCounted)}
         />
       )}
-      <Divider />
-      <VarianceNote product={product} figures={figures} />
+      {isEntered && (
+        <>
+          <Divider />
+          <VarianceNote product={product} figures={figures} />
+        </>
+      )}
     </Card>
   );
 }

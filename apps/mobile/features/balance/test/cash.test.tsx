@@ -73,7 +73,11 @@ describe('expected cash', () => {
     await pressButton('Edit expenses');
     await pressButton('Add expense');
     await selectOption('Category', 'Salaries');
-    await fireEvent(screen.getByRole('switch'), 'valueChange', true);
+    await fireEvent(
+      screen.getByLabelText('Not paid from the drawer'),
+      'valueChange',
+      true,
+    );
     await saveAmount(app, '4000');
     await saveStep('Review');
 
