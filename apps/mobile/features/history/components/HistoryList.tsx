@@ -7,6 +7,7 @@ import { useFormatters } from '@/formatting/useFormatters';
 import { usePermission } from '@/workspace/useMember';
 import { useSyncNow } from '@/workspace/useSyncStatus';
 
+import { useScrollRestoration } from '../hooks/useScrollRestoration';
 import { useSelectionScroll } from '../hooks/useSelectionScroll';
 import { countRangeDays, type HistoryItem } from '../models/historyItems';
 import { HistoryDayRow } from './HistoryDayRow';
@@ -35,6 +36,7 @@ export function HistoryList({
   const canStartPastDates = usePermission('manage_balances');
   const syncNow = useSyncNow();
   const listRef = useSelectionScroll(items, selectedDate);
+  const recordScrollPosition = useScrollRestoration(listRef);
   const [startableDates, setStartableDates] = useState<StartableDates | null>(
     null,
   );
@@ -85,6 +87,7 @@ export function HistoryList({
         renderItem={renderItem}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
+        onScroll={recordScrollPosition}
         onRefresh={syncNow}
         ListFooterComponent={
           canStartPastDates && firstDate === items.at(-1)?.date ? (

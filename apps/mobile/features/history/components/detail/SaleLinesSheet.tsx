@@ -64,7 +64,10 @@ export function SaleLinesSheet({
     ]);
   }
 
-  const meterRows = attachProducts(detail.meterSegments, products).map(
+  const segmentsInNozzleOrder = nozzles.flatMap(({ id }) =>
+    detail.meterSegments.filter(({ nozzleId }) => nozzleId === id),
+  );
+  const meterRows = attachProducts(segmentsInNozzleOrder, products).map(
     (segment) => ({
       title:
         nozzles.find(({ id }) => id === segment.nozzleId)?.name ??
