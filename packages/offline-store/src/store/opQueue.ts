@@ -11,7 +11,6 @@ import {
 import type { QueryContext } from '../queries/queryContext';
 import { clearReplacedFailures, clearResolvedFailures } from './failedOps';
 import { rebaseLocalChanges } from './localChanges';
-import { updatePhotoStates } from './photoQueue';
 import type { Transaction } from './transaction';
 
 /** How long acknowledged ops and photos are resent after a server restore. */
