@@ -3,7 +3,7 @@ import {
   type BalanceSummary,
   calculateCashShortage,
 } from '@forecount/domain';
-import { Avatar, Badge, DividedRows, ListRow, Text } from '@forecount/ui';
+import { Badge, DividedRows, ListRow, Text } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +38,6 @@ export function ShiftResultRows({
         <ListRow
           key={userId}
           testID="person-result"
-          icon="sigma"
           title={getUserName(userId)}
           subtitle={t('shifts.personTotal', { shiftCount })}
           trailing={
@@ -69,7 +68,6 @@ function ShiftResultRow({
   return (
     <ListRow
       testID="shift-result"
-      leading={<Avatar name={getUserName(userId)} />}
       title={t('shifts.name', { number, name: getUserName(userId) })}
       trailing={
         cashCounted === null ? (
