@@ -1,4 +1,4 @@
-import { useStepLayout } from './useStepLayout';
+import { useWindowDimensions } from 'react-native';
 import {
   groupItems,
   type Product,
@@ -35,18 +35,18 @@ export interface ProductListState<Item extends ProductItem> {
 }
 
 /**
- * Keeps the first visible item in view when table rows become cards, which are
- * taller, or the reverse. Returns the list's scroll handler.
+ * Keeps the first visible item in view when a rotation changes the heights of
+ * the items above it. Returns the list's scroll handler.
  */
 function useScrollAnchor<Item>(list: ListRef<Item> | null): () => void {
-  const { hasTable } = useStepLayout();
+  const { width } = useWindowDimensions();
   const anchorIndex = useRef(0);
 
   useEffect(() => {
     if (anchorIndex.current > 0) {
       void list?.scrollToIndex({ index: anchorIndex.current, animated: false });
     }
-  }, [hasTable, list]);
+  }, [width, list]);
 
   return () => {
     anchorIndex.current = list?.getFirstVisibleIndex() ?? 0;
