@@ -14,6 +14,8 @@ import {
   statusCodes,
 } from 'react-native-nitro-google-signin';
 
+import { getNativeErrorCode } from './nativeErrorCode';
+
 export interface Credential {
   provider: 'apple' | 'google';
   identityToken: string;
@@ -31,11 +33,7 @@ const CANCELLATION_CODES: unknown[] = [
 ];
 
 function ignoreCancellation(error: unknown): null {
-  if (
-    error instanceof Error &&
-    'code' in error &&
-    CANCELLATION_CODES.includes(error.code)
-  ) {
+  if (CANCELLATION_CODES.includes(getNativeErrorCode(error))) {
     return null;
   }
   throw error;
@@ -90,5 +88,7 @@ export async function requestGoogleCredential(): Promise<Credential | null> {
   if (!isSuccessResponse(response)) {
     throw new Error(`Google sign-in returned type "${response.type}"`);
   }
+  // The library stores Google's tokens on the device, and the app needs them no further.
+  await GoogleOneTapSignIn.signOut().catch(() => {});
   return { provider: 'google', identityToken: response.data.idToken, nonce };
 }

@@ -17,6 +17,7 @@ import type { SetSystemAppearance } from './systemAppearance';
 /** Everything that the app needs from its device. Each entry point supplies it. */
 export interface DeviceServices {
   apiBaseUrl: string;
+  privacyPolicyUrl?: string;
   fetch: typeof fetch;
   crashReporter: CrashReporterService;
   database: DatabaseService;

@@ -5,7 +5,12 @@ export interface HapticsService {
   notifyError(): void;
 }
 
+/** The screen also shows the outcome, so a device that cannot vibrate is no error. */
+function playFeedback(type: NotificationFeedbackType): void {
+  notificationAsync(type).catch(() => {});
+}
+
 export const nativeHaptics: HapticsService = {
-  notifySuccess: () => void notificationAsync(NotificationFeedbackType.Success),
-  notifyError: () => void notificationAsync(NotificationFeedbackType.Error),
+  notifySuccess: () => playFeedback(NotificationFeedbackType.Success),
+  notifyError: () => playFeedback(NotificationFeedbackType.Error),
 };

@@ -4,7 +4,7 @@ import { NativeDatePicker } from './DatePicker';
 import type { DeviceServices } from './deviceServices';
 import { nativeFilePicker } from './filePicker';
 import { nativeHaptics } from './haptics';
-import { nativeNetwork } from './network';
+import { createNativeNetwork } from './network';
 import { openNativePhotoFiles } from './photoFiles';
 import { nativePhotoPicker } from './photoPicker';
 import { nativePrinting } from './printing';
@@ -16,6 +16,7 @@ import { setNativeAppearance } from './systemAppearance';
 export function createNativeServices(apiBaseUrl: string): DeviceServices {
   return {
     apiBaseUrl,
+    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
     fetch,
     crashReporter: createSentryCrashReporter(
       process.env.EXPO_PUBLIC_SENTRY_DSN,
@@ -23,7 +24,7 @@ export function createNativeServices(apiBaseUrl: string): DeviceServices {
     database: nativeDatabase,
     filePicker: nativeFilePicker,
     haptics: nativeHaptics,
-    network: nativeNetwork,
+    network: createNativeNetwork(),
     openPhotoFiles: openNativePhotoFiles,
     photoPicker: nativePhotoPicker,
     printing: nativePrinting,

@@ -1,3 +1,5 @@
+import { createNativeError } from '@/test/nativeModules';
+
 import { nativePhotoPicker } from './photoPicker';
 
 const PICKED_URI = 'file:///cache/picked.heic';
@@ -72,6 +74,16 @@ it('does not open the camera without permission', async () => {
     status: 'denied',
   });
   expect(mockLaunchPicker).not.toHaveBeenCalled();
+});
+
+it('reports a refused storage permission as a denial', async () => {
+  mockLaunchPicker.mockRejectedValue(
+    createNativeError('ERR_USER_REJECTED_PERMISSIONS'),
+  );
+
+  expect(await nativePhotoPicker.pickPhoto('camera')).toEqual({
+    status: 'denied',
+  });
 });
 
 it('opens the library without requesting a permission', async () => {

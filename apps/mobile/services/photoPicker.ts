@@ -7,6 +7,7 @@ import {
 } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 
+import { getNativeErrorCode } from './nativeErrorCode';
 import { MAX_PHOTO_SIDE_PIXELS, PHOTO_JPEG_QUALITY } from './photoFormat';
 
 export type PhotoSource = 'camera' | 'library';
@@ -42,28 +43,38 @@ async function convertToJpeg(sourceUri: string): Promise<Uint8Array> {
   return jpegBytes;
 }
 
+async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
+  // The system's library picker needs no permission.
+  if (source === 'camera') {
+    const permission = await requestCameraPermissionsAsync();
+    if (!permission.granted) {
+      return { status: 'denied' };
+    }
+  }
+  const launchPicker =
+    source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+  const { assets } = await launchPicker({ mediaTypes: 'images' });
+  const asset = assets?.[0];
+  if (!asset) {
+    return { status: 'cancelled' };
+  }
+  try {
+    return { status: 'picked', jpegBytes: await convertToJpeg(asset.uri) };
+  } finally {
+    // The picker's copy is in the cache directory, which a wipe does not clear.
+    new File(asset.uri).delete();
+  }
+}
+
+/** On Android 9 and earlier, opening the camera also requests a storage permission. */
+function convertDenial(error: unknown): PhotoPickResult {
+  if (getNativeErrorCode(error) === 'ERR_USER_REJECTED_PERMISSIONS') {
+    return { status: 'denied' };
+  }
+  throw error;
+}
+
 export const nativePhotoPicker: PhotoPickerService = {
-  async pickPhoto(source) {
-    // The system's library picker needs no permission.
-    if (source === 'camera') {
-      const permission = await requestCameraPermissionsAsync();
-      if (!permission.granted) {
-        return { status: 'denied' };
-      }
-    }
-    const launchPicker =
-      source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const { assets } = await launchPicker({ mediaTypes: 'images' });
-    const asset = assets?.[0];
-    if (!asset) {
-      return { status: 'cancelled' };
-    }
-    try {
-      return { status: 'picked', jpegBytes: await convertToJpeg(asset.uri) };
-    } finally {
-      // The picker's copy is in the cache directory, which a wipe does not clear.
-      new File(asset.uri).delete();
-    }
-  },
+  pickPhoto: (source) => pickPhoto(source).catch(convertDenial),
   openSettings,
 };

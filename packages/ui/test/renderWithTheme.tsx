@@ -26,9 +26,11 @@ const labels: UiLabels = {
   stepPending: 'pending',
 };
 
+export const WINDOW_INSETS = { top: 24, right: 0, bottom: 20, left: 0 };
+
 const metrics = {
   frame: { x: 0, y: 0, width: 750, height: 1334 },
-  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  insets: WINDOW_INSETS,
 };
 
 function Providers({ children }: { children: ReactNode }) {
