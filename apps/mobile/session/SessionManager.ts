@@ -51,11 +51,12 @@ export class SessionManager {
       ...EMPTY_STORED_SESSION,
       ...JSON.parse(json ?? '{}'),
     };
+    // Set first, so that a secure storage error does not lose the pending wipes.
+    this.store.setState({ stored });
     // The iOS keychain outlives an uninstall, so a token alone is no session.
     const token =
       stored.account && (await this.services.secureStorage.getItem(TOKEN_KEY));
     this.store.setState({
-      stored,
       apiClient: token ? this.createClient(token) : null,
     });
   }

@@ -154,3 +154,17 @@ it('resends the entries of a user who was lost in a restore and is invited again
     { amount: 1200, createdBy: newUserId },
   ]);
 });
+
+it('still wipes after a removal when secure storage could not be read', async () => {
+  const app = await renderApp({ login: 'clerk', edits });
+  jest
+    .spyOn(app.device.services.secureStorage, 'getItem')
+    .mockRejectedValue(new Error('decryption failed'));
+  await app.restart();
+  app.server.removeMember(app.organisationId, app.users.clerk.id);
+
+  await pressButton('Clerk');
+  await app.waitUntilIdle();
+
+  expect(app.device.databases.size).toBe(0);
+});
