@@ -1,15 +1,43 @@
 import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  withAndroidColorsNight,
+  withAndroidStyles,
+} from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.forecount';
 const ACCENT_COLOR = '#005EB8';
+const DARK_ACCENT_COLOR = '#41B6E6';
 
+const buildNumber = process.env.BUILD_NUMBER || '1';
 const googleIosClientId =
   process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID ||
   'unconfigured.apps.googleusercontent.com';
 
+/** Android's date and time dialogs and its text selection handles are otherwise teal. */
+function withAndroidAccentColor(config: ExpoConfig): ExpoConfig {
+  const { Colors, Styles } = AndroidConfig;
+  const styledConfig = withAndroidStyles(config, (mod) => ({
+    ...mod,
+    modResults: Styles.assignStylesValue(mod.modResults, {
+      add: true,
+      parent: Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    }),
+  }));
+  return withAndroidColorsNight(styledConfig, (mod) => ({
+    ...mod,
+    modResults: Colors.assignColorValue(mod.modResults, {
+      name: 'colorPrimary',
+      value: DARK_ACCENT_COLOR,
+    }),
+  }));
+}
+
 /** assetDirectory is relative to the Expo project that uses the config. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
-  return {
+  return withAndroidAccentColor({
     name: 'Forecount',
     slug: 'forecount',
     scheme: 'forecount',
@@ -17,15 +45,18 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     platforms: ['ios', 'android'],
     orientation: 'default',
     userInterfaceStyle: 'automatic',
+    primaryColor: ACCENT_COLOR,
     icon: `${assetDirectory}/icon.png`,
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber,
       supportsTablet: true,
       usesAppleSignIn: true,
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: Number(buildNumber),
       // A restored backup would bring back data that a removal had wiped.
       allowBackup: false,
       blockedPermissions: [
@@ -88,7 +119,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ],
     ],
     experiments: { typedRoutes: true, reactCompiler: true },
-  };
+  });
 }
 
 export default createAppConfig('./assets');

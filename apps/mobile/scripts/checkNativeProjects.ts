@@ -62,6 +62,10 @@ function checkAndroidProject(): void {
     ),
     ['INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'],
   );
+  assert.match(
+    readProjectFile('android/app/src/main/res/values/styles.xml'),
+    /"colorAccent">@color\/colorPrimary</,
+  );
   const iconPath =
     'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher_monochrome.webp';
   assert.ok(

@@ -35,6 +35,7 @@ const browserNetwork: NetworkService = {
 export function createBrowserServices(apiBaseUrl: string): DeviceServices {
   return {
     apiBaseUrl,
+    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
     fetch: fetch.bind(window),
     crashReporter: {
       reportError: console.error,

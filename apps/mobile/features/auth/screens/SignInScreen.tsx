@@ -1,9 +1,10 @@
-import { Banner, useTheme } from '@forecount/ui';
+import { Banner, Button, useTheme } from '@forecount/ui';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { useOpenPrivacyPolicy } from '@/features/account/hooks/useOpenPrivacyPolicy';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { CredentialRequest } from '@/services/credentials';
 import { useServices } from '@/services/ServicesContext';
@@ -13,12 +14,13 @@ import { AuthLayout } from '../components/AuthLayout';
 import { LanguageToggle } from '../components/LanguageToggle';
 
 export function SignInScreen(): ReactNode {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'account']);
   const { colors, sizes } = useTheme();
   const { SignInButtons } = useServices();
   const sessionManager = useSessionManager();
   const endCode = useSessionState((state) => state.stored.endCode);
   const getErrorMessage = useErrorMessage();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const {
     mutate: signIn,
     isPending,
@@ -63,6 +65,13 @@ export function SignInScreen(): ReactNode {
         />
       ) : (
         <LanguageToggle />
+      )}
+      {openPrivacyPolicy && (
+        <Button
+          variant="link"
+          label={t('account:privacyPolicy.title')}
+          onPress={openPrivacyPolicy}
+        />
       )}
     </AuthLayout>
   );
