@@ -7,6 +7,8 @@ import Big from 'big.js';
 
 import type { Language } from '@/i18n/languages';
 
+import { formatUnit } from './unitFormatter';
+
 // Numbers are formatted from decimal strings, because Intl.NumberFormat on
 // Hermes takes only binary floats and has no compact notation on iOS.
 
@@ -44,8 +46,10 @@ export interface NumberFormatters {
     currency: string,
     unit?: string,
   ) => string;
-  /** 2,140.5, or 2,140.5 L. */
+  /** 2,140.5, 2,140.5 L or 4 cans. */
   formatQuantity: (quantity: string | number, unit?: string) => string;
+  /** cans, for a unit that is displayed apart from its quantity. */
+  formatUnit: (quantity: string | number, unit: string) => string;
   /** 0.5%, with at most two decimals. */
   formatPercent: (percentage: string | number) => string;
   /** +5.8%, with at most one decimal. */
@@ -118,7 +122,9 @@ export function createNumberFormatters(
       return unit ? `${price} / ${unit}` : price;
     },
     formatQuantity: (quantity, unit) =>
-      formatDecimal(quantity) + (unit ? NO_BREAK_SPACE + unit : ''),
+      formatDecimal(quantity) +
+      (unit ? NO_BREAK_SPACE + formatUnit(quantity, unit, language) : ''),
+    formatUnit: (quantity, unit) => formatUnit(quantity, unit, language),
     formatPercent: (percentage) =>
       formatDecimal(Big(percentage).round(2)) + symbols.percent,
     formatPercentChange(percentage) {

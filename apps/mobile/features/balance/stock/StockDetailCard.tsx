@@ -73,7 +73,7 @@ function VarianceFigure({
   figures,
 }: VarianceProps): ReactNode {
   const { t } = useTranslation(['balance', 'common']);
-  const { formatQuantity } = useWizard().inputContext.formatters;
+  const { formatQuantity, formatUnit } = useWizard().inputContext.formatters;
   const variance = Big(figures.variance);
 
   if (figures.closingCounted === null) {
@@ -92,7 +92,9 @@ function VarianceFigure({
     <Figure
       tone={figures.isFlagged ? 'negative' : 'default'}
       value={formatQuantity(variance.abs().toFixed())}
-      unit={t(variance.gt(0) ? 'stock.unitShort' : 'stock.unitOver', { unit })}
+      unit={t(variance.gt(0) ? 'stock.unitShort' : 'stock.unitOver', {
+        unit: formatUnit(figures.variance, unit),
+      })}
     />
   );
 }

@@ -65,7 +65,7 @@ function TankCrossSection({
 
 export function TankGaugeRow({ gauge }: { gauge: TankGauge }): ReactNode {
   const { t } = useTranslation(['fuel', 'products']);
-  const { formatQuantity } = useFormatters();
+  const { formatQuantity, formatUnit } = useFormatters();
   const styles = useStyles();
   const { product, remainingDayCount } = gauge;
   const needsDelivery =
@@ -104,7 +104,7 @@ export function TankGaugeRow({ gauge }: { gauge: TankGauge }): ReactNode {
         <Row gap="xs" align="baseline" wrap>
           <Figure
             value={formatQuantity(gauge.level)}
-            unit={product.unit}
+            unit={formatUnit(gauge.level, product.unit)}
             size="small"
           />
           <Text variant="small" tone="secondary" tabular>

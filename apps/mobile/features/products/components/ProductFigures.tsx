@@ -36,7 +36,7 @@ export function ProductFigures({
   currency,
 }: ProductFiguresProps): ReactNode {
   const { t } = useTranslation('products');
-  const { formatPrice, formatQuantity } = useFormatters();
+  const { formatPrice, formatQuantity, formatUnit } = useFormatters();
   const { describeSchedule } = usePriceLabels(currency);
   const isCompact = useWidthClass() === 'compact';
   const { unit, isLowStock, lowStockThreshold } = product;
@@ -44,7 +44,7 @@ export function ProductFigures({
   const stock: ProductFigure = {
     label: t('columns.stock'),
     value: formatQuantity(product.stockOnHand),
-    unit,
+    unit: formatUnit(product.stockOnHand, unit),
     badge: isLowStock
       ? { label: t('lowStock'), tone: 'warning', icon: 'alert-outline' }
       : undefined,
