@@ -19,7 +19,7 @@ function sumValues(values: number[]) {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-function sumAmounts(entries: { amount: number }[]) {
+function sumEntries(entries: { amount: number }[]) {
   return sumValues(entries.map(({ amount }) => amount));
 }
 
@@ -81,19 +81,19 @@ function expectTotals(snapshot: Snapshot, balance: Balance) {
     ['opening_float', 'cash_added'].includes(type) ? amount : -amount,
   );
   expect(balance, `totals of ${date}`).toMatchObject({
-    totalSales: sumAmounts(sales),
-    totalExpenses: sumAmounts(expenses),
+    totalSales: sumEntries(sales),
+    totalExpenses: sumEntries(expenses),
     cashExpected:
-      sumAmounts(selectRecords(sales, { paymentMethod: 'cash' })) -
-      sumAmounts(selectRecords(snapshot.fuelPayment, { balanceId })) +
-      sumAmounts(
+      sumEntries(selectRecords(sales, { paymentMethod: 'cash' })) -
+      sumEntries(selectRecords(snapshot.fuelPayment, { balanceId })) +
+      sumEntries(
         selectRecords(snapshot.customerPayment, {
           balanceId,
           paymentMethod: 'cash',
         }),
       ) +
       sumValues(movementAmounts) -
-      sumAmounts(selectRecords(expenses, { paidFromDrawer: true })),
+      sumEntries(selectRecords(expenses, { paidFromDrawer: true })),
   });
 }
 
@@ -186,9 +186,9 @@ export function expectConsistentFigures(snapshot: Snapshot) {
   }
   for (const { id: customerId, amountOwed } of snapshot.customer) {
     expect(amountOwed, `amountOwed of customer ${customerId}`).toBe(
-      sumAmounts(selectRecords(snapshot.saleLine, { customerId })) +
-        sumAmounts(selectRecords(snapshot.fuelPayment, { customerId })) -
-        sumAmounts(selectRecords(snapshot.customerPayment, { customerId })),
+      sumEntries(selectRecords(snapshot.saleLine, { customerId })) +
+        sumEntries(selectRecords(snapshot.fuelPayment, { customerId })) -
+        sumEntries(selectRecords(snapshot.customerPayment, { customerId })),
     );
   }
 }

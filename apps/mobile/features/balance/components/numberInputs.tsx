@@ -31,7 +31,7 @@ export function PriceInput(props: NumberInputProps): ReactNode {
   );
 }
 
-export function AmountInput(props: NumberInputProps): ReactNode {
+export function CurrencyInput(props: NumberInputProps): ReactNode {
   const { parseAmount, formatters, currency } = useWizard().inputContext;
   const { value } = parseAmount(props.value);
   return (

@@ -14,7 +14,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineLink } from '../components/InlineLink';
-import { AmountInput } from '../components/numberInputs';
+import { CurrencyInput } from '../components/numberInputs';
 import { CreditCustomerLink } from '../credit/CreditCustomerLink';
 import { getRowValues } from '../draft/draftEntries';
 import {
@@ -117,7 +117,7 @@ function PaymentInput({
       </Column>
       {children}
       <Column style={styles.input}>
-        <AmountInput
+        <CurrencyInput
           hideLabel
           {...focusOrder.getFocusProps(row.id)}
           label={label}

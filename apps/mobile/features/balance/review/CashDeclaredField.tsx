@@ -1,7 +1,7 @@
 import { Text, type FocusProps } from '@forecount/ui';
 import type { ReactNode } from 'react';
 
-import { AmountInput } from '../components/numberInputs';
+import { CurrencyInput } from '../components/numberInputs';
 import { getRowValues } from '../draft/draftEntries';
 import { useDraft, useDraftEntry, useShowsErrors } from '../draft/useDraft';
 import { useWizard } from '../hooks/useWizard';
@@ -33,7 +33,7 @@ export function CashDeclaredField({
     <>
       <HandedInCashRows cashDeclared={value} onAccept={setCashDeclared} />
       <Text variant="bodyStrong">{t('review.cashDeclared')}</Text>
-      <AmountInput
+      <CurrencyInput
         {...focusProps}
         hideLabel
         label={t('review.cashDeclared')}
