@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { replaceDatabaseName } from '../../apps/api/dev/databaseAdmin';
+import { replaceDatabaseName } from '../../apps/api/scripts/databaseAdmin';
 import {
   apiPort,
   apiUrl,

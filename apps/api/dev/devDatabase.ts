@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-import { replaceDatabaseName, runStatement } from './databaseAdmin';
+import { replaceDatabaseName, runStatement } from '../scripts/databaseAdmin';
 
 export const DEV_DATABASE_URL =
   'postgres://postgres:postgres@localhost:5432/forecount_dev';

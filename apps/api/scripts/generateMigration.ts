@@ -3,8 +3,8 @@
 import { spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 
-import { replaceDatabaseName, runStatement } from '../dev/databaseAdmin';
 import { createDataSource, runMigrations } from '../src/database/dataSource';
+import { replaceDatabaseName, runStatement } from './databaseAdmin';
 
 const serverUrl =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432';

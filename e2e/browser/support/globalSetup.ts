@@ -1,7 +1,7 @@
 import {
   replaceDatabaseName,
   runStatement,
-} from '../../../apps/api/dev/databaseAdmin';
+} from '../../../apps/api/scripts/databaseAdmin';
 import { appUrl, databaseName, postgresUrl } from './environment';
 
 /** Metro builds on the first request, which would otherwise count against a test's timeout. */

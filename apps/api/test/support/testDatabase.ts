@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { replaceDatabaseName, runStatement } from '../../dev/databaseAdmin';
+import { replaceDatabaseName, runStatement } from '../../scripts/databaseAdmin';
 
 // Only the server and login of DATABASE_URL are used; its database is never touched.
 const ADMIN_URL = replaceDatabaseName(
