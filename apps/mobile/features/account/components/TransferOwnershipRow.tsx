@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMemberName } from '@/features/teams/hooks/useMemberName';
+import { joinLabels } from '@/formatting/joinLabels';
 import { useServerRequest } from '@/session/useServerRequest';
 
 export function TransferOwnershipRow({
@@ -32,9 +33,10 @@ export function TransferOwnershipRow({
           options={candidates.map((member) => ({
             value: member.id,
             label: getMemberName(member),
-            description: [t(`common:roles.${member.role}`), member.email]
-              .filter(Boolean)
-              .join(' · '),
+            description: joinLabels(
+              t(`common:roles.${member.role}`),
+              member.email,
+            ),
           }))}
           value={null}
           onChange={setSelectedId}

@@ -7,6 +7,7 @@ import {
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 import { useUserName } from '@/workspace/useUserName';
 
@@ -51,7 +52,7 @@ export function useAttentionText(
         quantity: formatQuantity(Big(variance).abs().toFixed(), product.unit),
         dayCount: ATTENTION_DAY_COUNT,
       }),
-      detail: details.join(' · '),
+      detail: joinLabels(...details),
     };
   }
 

@@ -2,6 +2,8 @@ import { KeyValueRow, ListGroup } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinLabels } from '@/formatting/joinLabels';
+
 import { PagedRows } from '../components/PagedRows';
 import { useWizard } from '../hooks/useWizard';
 
@@ -28,9 +30,10 @@ export function ExpensesReviewCard(): ReactNode {
             <KeyValueRow
               key={id}
               padded
-              label={[note, t(`common:expenseCategories.${category}`)]
-                .filter(Boolean)
-                .join(' · ')}
+              label={joinLabels(
+                note,
+                t(`common:expenseCategories.${category}`),
+              )}
               value={formatters.formatAmount(amount, currency)}
             />
           )}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProductIcon } from '@/components/ProductIcon';
+import { joinLabels } from '@/formatting/joinLabels';
 import { useUserName } from '@/workspace/useUserName';
 
 import { PagedRows } from '../components/PagedRows';
@@ -62,11 +63,11 @@ export function MarkedSalesCard(): ReactNode {
             key={line.id}
             leading={<ProductIcon category={product.category} />}
             title={product.name}
-            subtitle={[
+            subtitle={joinLabels(
               `${formatters.formatQuantity(line.quantity, product.unit)} × ${formatters.formatPrice(line.unitPrice, currency)}`,
               t(`common:paymentMethods.${line.paymentMethod}`),
               getUserName(line.createdBy),
-            ].join(' · ')}
+            )}
             trailing={
               <Row gap="xs" wrap>
                 {hasOtherPrice && (

@@ -10,6 +10,8 @@ import {
 } from '@forecount/ui';
 import type { ReactNode } from 'react';
 
+import { joinLabels } from '@/formatting/joinLabels';
+
 import { useWizard } from '../hooks/useWizard';
 
 export function ReviewTotals(): ReactNode {
@@ -54,7 +56,7 @@ export function ReviewTotals(): ReactNode {
       <StatCard
         {...sales}
         unit={currency}
-        caption={salesCaptions.filter(Boolean).join(' · ')}
+        caption={joinLabels(...salesCaptions)}
         testID="total-sales"
       />
       <StatCard

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProductIcon } from '@/components/ProductIcon';
 import { VarianceBadge } from '@/components/VarianceBadge';
+import { joinLabels } from '@/formatting/joinLabels';
 
 import { PagedRows } from '../components/PagedRows';
 import { useWizard } from '../hooks/useWizard';
@@ -25,15 +26,13 @@ export function StockReviewCard(): ReactNode {
     ({ figures }) => figures.closingCounted === null,
   ).length;
   const matchCount = lines.length - differingLines.length - uncountedCount;
-  const note = [
+  const note = joinLabels(
     matchCount > 0 &&
       t(differingLines.length > 0 ? 'review.otherMatches' : 'review.matches', {
         count: matchCount,
       }),
     uncountedCount > 0 && t('review.notCounted', { count: uncountedCount }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   if (lines.length === 0) {
     return null;

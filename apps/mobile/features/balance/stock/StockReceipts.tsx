@@ -2,6 +2,7 @@ import type { StockReceipt } from '@forecount/domain';
 import { ListGroup, ListRow } from '@forecount/ui';
 import type { ReactNode } from 'react';
 
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 
 import { PagedRows } from '../components/PagedRows';
@@ -23,9 +24,7 @@ export function StockReceipts({
         key={receipt.id}
         icon="truck-outline"
         title={product?.name ?? ''}
-        subtitle={[formatDate(receipt.date, 'short'), receipt.note]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joinLabels(formatDate(receipt.date, 'short'), receipt.note)}
         trailing={`+ ${formatQuantity(receipt.quantity, product?.unit)}`}
         chevron
         onPress={() => onPress(receipt)}

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EntryRow } from '@/features/expenses/components/EntryRow';
 import { PhotoViewer } from '@/features/photos/components/PhotoViewer';
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 import { useMember } from '@/workspace/useMember';
 import { useUserName } from '@/workspace/useUserName';
@@ -65,9 +66,10 @@ export function CashMovementRows({
         key={movement.id}
         icon={icon}
         title={t(`cashMovementTypes.${movement.type}`)}
-        subtitle={[movement.reference, getUserName(movement.createdBy)]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joinLabels(
+          movement.reference,
+          getUserName(movement.createdBy),
+        )}
         amount={prependSign(sign, amount)}
         hasPhoto={movement.receiptPhotoId !== null}
         onPress={getPressHandler(movement)}

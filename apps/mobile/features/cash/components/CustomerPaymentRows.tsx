@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCustomers } from '@/features/customers/hooks/useCustomers';
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 import { useMember } from '@/workspace/useMember';
 
@@ -36,7 +37,7 @@ export function CustomerPaymentRows({
         key={payment.id}
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={[method, payment.reference].filter(Boolean).join(' · ')}
+        subtitle={joinLabels(method, payment.reference)}
         trailing={formatAmount(payment.amount, station.currency)}
         onPress={isEditable ? () => onEdit(payment) : undefined}
       />

@@ -8,6 +8,7 @@ import {
 import type { ReactNode } from 'react';
 
 import { prependSign } from '@/features/cash/models/cashTerms';
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 
 import { useDescribeTransaction } from '../hooks/useDescribeTransaction';
@@ -46,9 +47,7 @@ export function TransactionRow({
         />
       }
       title={describeTransaction(transaction)}
-      subtitle={[formatDateTitle(date, 'short'), reference]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinLabels(formatDateTitle(date, 'short'), reference)}
       trailing={prependSign(
         isPayment ? '−' : null,
         formatAmount(amount, currency),

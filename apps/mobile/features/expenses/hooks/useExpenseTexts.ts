@@ -1,6 +1,7 @@
 import type { Expense } from '@forecount/domain';
 import { useTranslation } from 'react-i18next';
 
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 
 import type { EntryTexts } from './useEntryLabel';
@@ -13,12 +14,10 @@ export function useExpenseTexts(
   const { formatAmount } = useFormatters();
   const category = t(`common:expenseCategories.${expense.category}`);
   const title = expense.note || category;
-  const subtitle = [
+  const subtitle = joinLabels(
     expense.note && category,
     !expense.paidFromDrawer && t('notFromDrawer'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const amount = formatAmount(expense.amount, currency);
   return { title, subtitle, amount, hasPhoto: expense.receiptPhotoId !== null };
 }

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 
 import { VarianceBadge } from '@/components/VarianceBadge';
 import { openBalanceDetail } from '@/features/history/historyRoutes';
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 
 import type { ActivityItem } from '../hooks/useProductActivity';
@@ -72,7 +73,7 @@ export function ActivityRow({
         <ListRow
           chevron
           title={formatDate(receipt.date)}
-          subtitle={[receipt.note, cost].filter(Boolean).join(' · ')}
+          subtitle={joinLabels(receipt.note, cost)}
           trailing={
             <BadgedFigure value={formatQuantity(receipt.quantity, unit)}>
               <ShortfallBadge receipt={receipt} unit={unit} />

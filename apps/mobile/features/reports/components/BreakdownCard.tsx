@@ -5,11 +5,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 
 import { useReportQuery } from '../hooks/useReportQuery';
 import type { CurrencyReport } from '../models/currencyReport';
-import { joinLabels } from '../models/joinLabels';
 import type { RankedRow } from '../models/rankings';
 import { DaySheet } from './DaySheet';
 import { PreviewCard } from './PreviewCard';

@@ -18,6 +18,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 
 import {
@@ -25,7 +26,6 @@ import {
   sumDailyTotals,
   type CurrencyReport,
 } from '../models/currencyReport';
-import { joinLabels } from '../models/joinLabels';
 import type { ProductMargin } from '../models/margins';
 import { ChangeBadge } from './ChangeBadge';
 

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openBalanceDetail } from '@/features/history/historyRoutes';
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 
 import { getStationLabel, type CurrencyReport } from '../models/currencyReport';
-import { joinLabels } from '../models/joinLabels';
 import { ListSheet } from './ListSheet';
 
 interface Day {

@@ -14,6 +14,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { CSV_MIME_TYPE } from '@/documents/csv';
+import { joinLabels } from '@/formatting/joinLabels';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFileSharing } from '@/workspace/useFileSharing';
 import { useWorkspace } from '@/workspace/WorkspaceContext';
@@ -21,7 +22,6 @@ import { useWorkspace } from '@/workspace/WorkspaceContext';
 import { writeReportCsv, type ExportKind } from '../exports/writeReportCsv';
 import { useDocumentLocale } from '../hooks/useDocumentLocale';
 import { useReportQuery } from '../hooks/useReportQuery';
-import { joinLabels } from '../models/joinLabels';
 
 interface ExportSheetProps {
   stations: Station[];

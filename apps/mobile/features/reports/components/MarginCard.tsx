@@ -8,12 +8,12 @@ import { Button, Column, ListRow, showToast, Text } from '@forecount/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useWorkspace } from '@/workspace/WorkspaceContext';
 
 import { getStationLabel, type CurrencyReport } from '../models/currencyReport';
-import { joinLabels } from '../models/joinLabels';
 import type { ProductMargin } from '../models/margins';
 import { MissingCostSheet } from './MissingCostSheet';
 import { PreviewCard } from './PreviewCard';

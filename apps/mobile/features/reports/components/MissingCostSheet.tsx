@@ -10,12 +10,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 import { useFieldSchemas } from '@/forms/useFieldSchemas';
 import { useSaveEdits } from '@/workspace/useSaveEdits';
 
 import { buildCostEdits } from '../models/costEdits';
-import { joinLabels } from '../models/joinLabels';
 
 interface MissingCostSheetProps {
   product: Product;

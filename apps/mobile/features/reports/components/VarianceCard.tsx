@@ -18,11 +18,11 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { VarianceBadge } from '@/components/VarianceBadge';
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 
 import { useReportQuery } from '../hooks/useReportQuery';
 import { getStationLabel, type CurrencyReport } from '../models/currencyReport';
-import { joinLabels } from '../models/joinLabels';
 import { DaySheet } from './DaySheet';
 import { PreviewCard } from './PreviewCard';
 

@@ -2,9 +2,9 @@ import { calculateTotal, type BalanceDetail } from '@forecount/domain';
 
 import type { Html, HtmlContent } from '@/documents/html';
 import { renderSection, renderTable } from '@/documents/printDocument';
+import { joinLabels } from '@/formatting/joinLabels';
 
 import type { DocumentContext } from '../models/documentContext';
-import { joinLabels } from '../models/joinLabels';
 
 export interface AmountRow {
   label: string;

@@ -2,9 +2,9 @@ import type { BalanceDetail } from '@forecount/domain';
 
 import type { Html, HtmlContent } from '@/documents/html';
 import { renderSection, renderTable } from '@/documents/printDocument';
+import { joinLabels } from '@/formatting/joinLabels';
 
 import type { DocumentContext } from '../models/documentContext';
-import { joinLabels } from '../models/joinLabels';
 import { renderAmountTable, type AmountRow } from './amountSections';
 import { renderCashDifference } from './differences';
 

@@ -2,9 +2,9 @@ import { sumDecimals, type BalanceDetail } from '@forecount/domain';
 
 import type { HtmlContent } from '@/documents/html';
 import { renderSection, renderTable } from '@/documents/printDocument';
+import { joinLabels } from '@/formatting/joinLabels';
 
 import type { DocumentContext } from '../models/documentContext';
-import { joinLabels } from '../models/joinLabels';
 
 const METER_COLUMNS = ['opening', 'closing', 'testReturn', 'sold'] as const;
 

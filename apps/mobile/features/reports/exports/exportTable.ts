@@ -2,13 +2,13 @@ import type { BalanceContentEntity } from '@forecount/domain';
 import type { ExportDay } from '@forecount/offline-store';
 
 import type { CsvRow } from '@/documents/csv';
+import { joinLabels } from '@/formatting/joinLabels';
 import type { en } from '@/i18n/en';
 
 import type {
   DocumentContext,
   DocumentLocale,
 } from '../models/documentContext';
-import { joinLabels } from '../models/joinLabels';
 
 type ColumnName = keyof typeof en.reports.columns;
 

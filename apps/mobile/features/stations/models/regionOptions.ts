@@ -7,6 +7,8 @@ import {
 } from '@forecount/domain';
 import type { Option } from '@forecount/ui';
 
+import { joinLabels } from '@/formatting/joinLabels';
+
 type NameTable = Readonly<Record<string, string>>;
 
 /** Lists suggestedCodes first. A code that namesByCode lacks keeps its ISO 4217 name. */
@@ -48,12 +50,10 @@ export function listTimezoneOptions(
     return {
       value: timezone,
       label: getCityName(timezone),
-      description: [
+      description: joinLabels(
         namesBySegment[area],
         `UTC${getUtcOffset(instant, timezone)}`,
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      ),
     };
   });
 }

@@ -2,14 +2,11 @@ import type { ResolvedEvent } from '@forecount/offline-store';
 import { Column, Text } from '@forecount/ui';
 import type { ReactNode } from 'react';
 
+import { joinLabels } from '@/formatting/joinLabels';
 import { useWorkspace } from '@/workspace/WorkspaceContext';
 
 import { useTextContext } from '../hooks/useTextContext';
-import {
-  describeEntry,
-  describeEntryChanges,
-  joinTexts,
-} from '../models/describeEntry';
+import { describeEntry, describeEntryChanges } from '../models/describeEntry';
 import { ValueChanges } from './ValueChanges';
 
 interface MergeSummaryProps {
@@ -51,7 +48,7 @@ export function MergeSummary({
 
   return (
     <Column gap="xs">
-      <Text variant="small">{joinTexts([title, showsScope && scope])}</Text>
+      <Text variant="small">{joinLabels(title, showsScope && scope)}</Text>
       <ValueChanges
         changes={describeEntryChanges(losingEntry, entry, context)}
       />

@@ -2,10 +2,10 @@ import type { ResolvedEvent } from '@forecount/offline-store';
 import { Column, Text } from '@forecount/ui';
 import type { ReactNode } from 'react';
 
+import { joinLabels } from '@/formatting/joinLabels';
 import { useStation } from '@/workspace/useStations';
 
 import { useTextContext } from '../hooks/useTextContext';
-import { joinTexts } from '../models/describeEntry';
 import { describeTotalsChanges } from '../models/describeTotalsChanges';
 import { MergeSummary } from './MergeSummary';
 import { ValueChanges } from './ValueChanges';
@@ -29,7 +29,7 @@ export function NoticeSummary({
   return (
     <Column gap="xs">
       <Text variant="small">
-        {joinTexts([station.name, context.formatters.formatDate(date)])}
+        {joinLabels(station.name, context.formatters.formatDate(date))}
       </Text>
       <ValueChanges
         changes={describeTotalsChanges(

@@ -3,6 +3,8 @@ import type { ResolvedEntry } from '@forecount/offline-store';
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
+import { joinLabels } from '@/formatting/joinLabels';
+
 import {
   FIELD_FORMATTERS,
   FIELD_NAMES,
@@ -62,12 +64,6 @@ const transitionSchema = z.enum([
   'dismissed',
 ]);
 
-export function joinTexts(
-  texts: readonly (string | null | undefined | false)[],
-): string {
-  return texts.filter(Boolean).join(' · ');
-}
-
 function formatField(
   entry: ResolvedEntry,
   fieldName: FieldName,
@@ -92,10 +88,10 @@ function formatTitle(entry: ResolvedEntry, context: TextContext): string {
     return t(`transitions.${transition}`);
   }
   const subjectField = SUBJECT_FIELDS[entry.entity];
-  const title = joinTexts([
+  const title = joinLabels(
     t(`entities.${entry.entity}`),
     subjectField && formatField(entry, subjectField, context),
-  ]);
+  );
   return entry.isDeletion ? t('entry.deletion', { title }) : title;
 }
 
@@ -118,11 +114,11 @@ export function describeEntry(
   });
   return {
     title: formatTitle(entry, context),
-    scope: joinTexts([
+    scope: joinLabels(
       entry.station?.name,
       entry.date && formatters.formatDate(entry.date),
-    ]),
-    details: joinTexts(details),
+    ),
+    details: joinLabels(...details),
   };
 }
 

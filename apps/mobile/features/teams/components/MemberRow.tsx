@@ -11,6 +11,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinLabels } from '@/formatting/joinLabels';
 import { useMember } from '@/workspace/useMember';
 
 import { useInstantFormatter } from '../hooks/useInstantFormatter';
@@ -44,9 +45,7 @@ export function MemberRow({
   const name = getMemberName(member);
   const title = isSelf ? t('members.self', { name }) : name;
   const roleName = t(`common:roles.${member.role}`);
-  const assignmentText = [getStationNames(member), team?.name]
-    .filter(Boolean)
-    .join(' · ');
+  const assignmentText = joinLabels(getStationNames(member), team?.name);
   const syncText = member.lastSyncAt
     ? t('members.syncedAt', { time: formatInstant(member.lastSyncAt) })
     : t('members.neverSynced');

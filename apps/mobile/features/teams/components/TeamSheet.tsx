@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { findByName } from '@/features/products/models/names';
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFieldSchemas } from '@/forms/useFieldSchemas';
 import { useIsOnline } from '@/session/useIsOnline';
 import { useMember } from '@/workspace/useMember';
@@ -99,9 +100,10 @@ export function TeamSheet({
     return {
       value: member.id,
       label: getMemberName(member),
-      description: [t(`common:roles.${member.role}`), currentTeam?.name]
-        .filter(Boolean)
-        .join(' · '),
+      description: joinLabels(
+        t(`common:roles.${member.role}`),
+        currentTeam?.name,
+      ),
       disabled: !canManageMember(ownMembership, member),
     };
   }

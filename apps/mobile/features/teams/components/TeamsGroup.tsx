@@ -4,6 +4,7 @@ import { ListGroup, ListRow } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinLabels } from '@/formatting/joinLabels';
 import { useCurrentStation, useStations } from '@/workspace/useStations';
 
 interface TeamsGroupProps {
@@ -29,7 +30,7 @@ export function TeamsGroup({
     const teamMembers = members?.filter(({ teamId }) => teamId === team.id);
     const countText =
       teamMembers && t('teams.memberCount', { count: teamMembers.length });
-    return [stationName, countText].filter(Boolean).join(' · ');
+    return joinLabels(stationName, countText);
   }
 
   return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useExpenseTexts } from '@/features/expenses/hooks/useExpenseTexts';
 import { PhotoThumbnail } from '@/features/photos/components/PhotoThumbnail';
-import { joinTexts } from '@/features/sync/models/describeEntry';
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 
 import { DetailSection } from './DetailSection';
@@ -41,7 +41,7 @@ function ExpenseLine({
   return (
     <KeyValueRow
       padded
-      label={joinTexts([title, subtitle])}
+      label={joinLabels(title, subtitle)}
       value={
         <Row gap="md">
           {expense.receiptPhotoId !== null && (

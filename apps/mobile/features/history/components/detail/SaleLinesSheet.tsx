@@ -4,7 +4,7 @@ import { List, ListRow, SectionHeader, Sheet } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinTexts } from '@/features/sync/models/describeEntry';
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 import { useStoreQuery } from '@/workspace/useStoreQuery';
 import { useUserName } from '@/workspace/useUserName';
@@ -57,11 +57,11 @@ export function SaleLinesSheet({
     reference: string;
     createdBy: string;
   }): string {
-    return joinTexts([
+    return joinLabels(
       labels?.getName(sale.customerId),
       sale.reference,
       getUserName(sale.createdBy),
-    ]);
+    );
   }
 
   const segmentsInNozzleOrder = nozzles.flatMap(({ id }) =>
@@ -72,7 +72,7 @@ export function SaleLinesSheet({
       title:
         nozzles.find(({ id }) => id === segment.nozzleId)?.name ??
         segment.product.name,
-      subtitle: joinTexts([
+      subtitle: joinLabels(
         `${formatQuantity(segment.openingReading)} → ${formatQuantity(segment.reading)}`,
         formatPricing(segment.volume, segment.product.unit, segment.unitPrice),
         segment.testReturnVolume !== '0' &&
@@ -85,7 +85,7 @@ export function SaleLinesSheet({
         segment.newMeterReading !== null && t('sales.meterReplaced'),
         segment.boundary !== 'day_end' &&
           t(`common:meterBoundaries.${segment.boundary}`),
-      ]),
+      ),
       amount: segment.amount,
     }),
   );
@@ -96,11 +96,11 @@ export function SaleLinesSheet({
   }));
   const lineRows = attachProducts(detail.saleLines, products).map((line) => ({
     title: line.product.name,
-    subtitle: joinTexts([
+    subtitle: joinLabels(
       formatPricing(line.quantity, line.product.unit, line.unitPrice),
       t(`common:paymentMethods.${line.paymentMethod}`),
       formatAttribution(line),
-    ]),
+    ),
     amount: line.amount,
   }));
 

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { VarianceBadge } from '@/components/VarianceBadge';
-import { joinTexts } from '@/features/sync/models/describeEntry';
+import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 
 import {
@@ -77,7 +77,7 @@ export function StockSections({
           <KeyValueRow
             key={row.productId}
             padded
-            label={joinTexts([
+            label={joinLabels(
               row.product.name,
               row.closingCounted !== null &&
                 t('stock.counted', {
@@ -86,7 +86,7 @@ export function StockSections({
                     row.product.unit,
                   ),
                 }),
-            ])}
+            )}
             value={renderVariance(row)}
           />
         ))}
@@ -97,12 +97,12 @@ export function StockSections({
             <KeyValueRow
               key={receipt.id}
               padded
-              label={joinTexts([
+              label={joinLabels(
                 receipt.product.name,
                 receipt.date !== detail.businessDate &&
                   formatDate(receipt.date, 'dayMonth'),
                 receipt.note,
-              ])}
+              )}
               value={formatQuantity(receipt.quantity, receipt.product.unit)}
             />
           ),

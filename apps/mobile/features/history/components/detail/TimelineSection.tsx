@@ -19,8 +19,9 @@ import { useTranslation } from 'react-i18next';
 import { MergeSummary } from '@/features/sync/components/MergeSummary';
 import { ValueChanges } from '@/features/sync/components/ValueChanges';
 import { useTextContext } from '@/features/sync/hooks/useTextContext';
-import { describeEntry, joinTexts } from '@/features/sync/models/describeEntry';
+import { describeEntry } from '@/features/sync/models/describeEntry';
 import { describeTotalsChanges } from '@/features/sync/models/describeTotalsChanges';
+import { joinLabels } from '@/formatting/joinLabels';
 
 import { buildTimeline, type TimelineItem } from '../../models/timeline';
 import { DetailSection } from './DetailSection';
@@ -93,7 +94,7 @@ function TimelineRow({
     }
     if (entry && event.type !== 'conflict') {
       const { title, details } = describeEntry(entry, context);
-      return joinTexts([title, details]);
+      return joinLabels(title, details);
     }
     return null;
   }
