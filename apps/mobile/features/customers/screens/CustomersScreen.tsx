@@ -2,9 +2,7 @@ import type { Station } from '@forecount/domain';
 import {
   type Action,
   Avatar,
-  Button,
   Column,
-  IconButton,
   Row,
   Text,
   useTheme,
@@ -13,6 +11,7 @@ import {
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HeaderAction } from '@/components/HeaderAction';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { StationGuard } from '@/components/StationGuard';
@@ -64,12 +63,7 @@ function StationCustomers({ station }: { station: Station }): ReactNode {
     label: t('add'),
     onPress: () => setIsAdding(true),
   } satisfies Action;
-  const addButton =
-    widthClass === 'compact' ? (
-      <IconButton variant="primary" {...addAction} />
-    ) : (
-      <Button {...addAction} />
-    );
+  const addButton = <HeaderAction variant="primary" {...addAction} />;
 
   function startAction(nextAction: CustomerAction): void {
     // A sync can change which customer is first, but not the sheet's customer.

@@ -2,9 +2,7 @@ import type { Expense, Station } from '@forecount/domain';
 import { type ExpenseFilter, listExpenseDays } from '@forecount/offline-store';
 import {
   type Action,
-  Button,
   ChipRow,
-  IconButton,
   StateMessage,
   SummaryLayout,
   useWidthClass,
@@ -13,6 +11,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateRangeChip } from '@/components/dateRange/DateRangeChip';
+import { HeaderAction } from '@/components/HeaderAction';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { StationGuard } from '@/components/StationGuard';
@@ -100,13 +99,7 @@ function StationExpenses({ station }: { station: Station }): ReactNode {
       scroll={false}
       eyebrow={station.name}
       title={t('title')}
-      actions={
-        widthClass === 'compact' ? (
-          <IconButton variant="primary" {...addAction} />
-        ) : (
-          <Button {...addAction} />
-        )
-      }
+      actions={<HeaderAction variant="primary" {...addAction} />}
     >
       {!isEmpty && (
         <ChipRow>

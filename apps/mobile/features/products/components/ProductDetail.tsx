@@ -9,6 +9,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HeaderAction } from '@/components/HeaderAction';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { goBack } from '@/navigation/goBack';
 import { usePermission } from '@/workspace/useMember';
@@ -17,7 +18,6 @@ import { useSaveEdits } from '@/workspace/useSaveEdits';
 import type { PricedProduct } from '../hooks/useStationProducts';
 import { buildProductUpdate } from '../models/productForm';
 import { ArchiveProductDialog } from './ArchiveProductDialog';
-import { HeaderAction } from './HeaderAction';
 import { PriceChangeSheet } from './PriceChangeSheet';
 import { ProductActivityList } from './ProductActivityList';
 import { ProductFigures } from './ProductFigures';

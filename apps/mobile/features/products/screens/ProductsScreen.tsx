@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HeaderAction } from '@/components/HeaderAction';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { StationGuard } from '@/components/StationGuard';
@@ -11,7 +12,6 @@ import { usePermission } from '@/workspace/useMember';
 import { useStations } from '@/workspace/useStations';
 
 import { CopyProductsSheet } from '../components/CopyProductsSheet';
-import { HeaderAction } from '../components/HeaderAction';
 import { ProductList } from '../components/ProductList';
 import { ProductSheet } from '../components/ProductSheet';
 import { StockReceiptSheet } from '../components/StockReceiptSheet';
