@@ -8,6 +8,7 @@ import { Banner, Sheet } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SheetQueryBoundary } from '@/components/SheetQueryBoundary';
 import { ClosedDateNotice } from '@/features/history/components/ClosedDateNotice';
 import { useBusinessDate } from '@/workspace/useBusinessDate';
 import { useMember, usePermission } from '@/workspace/useMember';
@@ -19,7 +20,6 @@ import {
   type StockReceiptSheetProps,
 } from './ReceiptFormSheet';
 import { ReceiptSummary } from './ReceiptSummary';
-import { SheetQueryBoundary } from './SheetQueryBoundary';
 
 /** Adds, edits or deletes a receipt. Read-only when the member can change none of it. */
 export function StockReceiptSheet(props: StockReceiptSheetProps): ReactNode {

@@ -1,9 +1,8 @@
 import type { Station } from '@forecount/domain';
 import { listProducts } from '@forecount/offline-store';
-import { Sheet } from '@forecount/ui';
 import type { ReactNode } from 'react';
 
-import { LoadError } from '@/components/QueryBoundary';
+import { SheetQueryBoundary } from '@/components/SheetQueryBoundary';
 import { useBusinessDate } from '@/workspace/useBusinessDate';
 import { useStoreQuery } from '@/workspace/useStoreQuery';
 
@@ -27,16 +26,11 @@ export function EditStationSheet({
     keepsPreviousData: true,
   });
 
-  if (query.data) {
-    return (
-      <StationSheet station={station} products={query.data} onClose={onClose} />
-    );
-  }
   return (
-    query.isError && (
-      <Sheet title={station.name} onClose={onClose}>
-        <LoadError error={query.error} onRetry={() => query.refetch()} />
-      </Sheet>
-    )
+    <SheetQueryBoundary query={query} title={station.name} onClose={onClose}>
+      {(products) => (
+        <StationSheet station={station} products={products} onClose={onClose} />
+      )}
+    </SheetQueryBoundary>
   );
 }

@@ -2,7 +2,7 @@ import { Sheet } from '@forecount/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { LoadError } from '@/components/QueryBoundary';
+import { LoadError } from './QueryBoundary';
 
 interface SheetQueryBoundaryProps<Data> {
   query: UseQueryResult<Data>;
