@@ -1,5 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
 
+import { buildUpdateEdit } from '../records/changedEdits';
 import { extractPayload } from '../records/payloads';
 import { deriveFuelPaymentId } from '../records/recordIds';
 import type { FuelPayment, SaleLine } from '../records/sales';
@@ -22,15 +23,11 @@ export function buildCreditAssignmentEdits(
   assignment: CreditAssignment,
   currency: string,
 ): RecordEdit[] {
-  const target = { recordId: record.id, baseOpId: record.lastOpId };
   if (entity === 'saleLine') {
-    const payload = {
-      ...extractPayload(entity, record, currency),
-      ...assignment,
-    };
-    return [{ ...target, entity, op: 'upsert', payload }];
+    return [buildUpdateEdit(entity, record, assignment, currency)];
   }
 
+  const target = { recordId: record.id, baseOpId: record.lastOpId };
   const payload = {
     ...extractPayload(entity, record, currency),
     ...assignment,

@@ -35,3 +35,19 @@ export function listChangedEdits<E extends EditableEntity>({
     ? [{ ...target, op: 'delete' }]
     : [{ ...target, op: 'upsert', payload } as RecordEdit];
 }
+
+/** Returns the upsert that applies changes to record. currency is its station's. */
+export function buildUpdateEdit<E extends EditableEntity>(
+  entity: E,
+  record: RecordByEntity[E],
+  changes: Partial<PayloadByEntity[E]>,
+  currency: string,
+): RecordEdit {
+  return {
+    entity,
+    op: 'upsert',
+    recordId: record.id,
+    baseOpId: record.lastOpId,
+    payload: { ...extractPayload(entity, record, currency), ...changes },
+  } as RecordEdit;
+}

@@ -1,12 +1,10 @@
-import type { Customer } from '@forecount/domain';
+import { buildUpdateEdit, type Customer } from '@forecount/domain';
 import { ConfirmDialog } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/formatting/useFormatters';
 import { useSaveEdits } from '@/workspace/useSaveEdits';
-
-import { buildArchiveEdit } from '../models/archiveEdit';
 
 interface ArchiveCustomerDialogProps {
   customer: Customer;
@@ -27,7 +25,12 @@ export function ArchiveCustomerDialog({
   const { name, amountOwed } = customer;
 
   async function archiveCustomer(): Promise<void> {
-    const edit = buildArchiveEdit(customer, { archived: true, currency });
+    const edit = buildUpdateEdit(
+      'customer',
+      customer,
+      { archived: true },
+      currency,
+    );
     if (await saveEdits([edit])) {
       onArchived();
     }

@@ -1,4 +1,4 @@
-import type { Station } from '@forecount/domain';
+import { buildUpdateEdit, type Station } from '@forecount/domain';
 import type { CustomerAccount } from '@forecount/offline-store';
 import {
   Banner,
@@ -16,7 +16,6 @@ import { StyleSheet } from 'react-native';
 import { usePermission } from '@/workspace/useMember';
 import { useSaveEdits } from '@/workspace/useSaveEdits';
 
-import { buildArchiveEdit } from '../models/archiveEdit';
 import { AgeingCard } from './AgeingCard';
 import { AmountOwedCard } from './AmountOwedCard';
 import type { CustomerAction } from './CustomerActionSheet';
@@ -63,9 +62,12 @@ export function CustomerDetail({
   const restoreAction = {
     label: t('common:actions.restore'),
     onPress: () =>
-      saveEdits([buildArchiveEdit(account, { archived: false, currency })], {
-        showsErrorToast: true,
-      }),
+      saveEdits(
+        [buildUpdateEdit('customer', account, { archived: false }, currency)],
+        {
+          showsErrorToast: true,
+        },
+      ),
   };
 
   const header = (

@@ -1,5 +1,5 @@
 import {
-  extractPayload,
+  buildUpdateEdit,
   type Nozzle,
   type RecordEdit,
   type Station,
@@ -28,16 +28,6 @@ export function buildEquipmentArchiveEdit(
   equipment: Equipment,
   archived: boolean,
 ): RecordEdit {
-  const target = { op: 'upsert', recordId: equipment.id } as const;
-  return isTank(equipment)
-    ? {
-        ...target,
-        entity: 'tank',
-        payload: { ...extractPayload('tank', equipment, currency), archived },
-      }
-    : {
-        ...target,
-        entity: 'nozzle',
-        payload: { ...extractPayload('nozzle', equipment, currency), archived },
-      };
+  const entity = isTank(equipment) ? 'tank' : 'nozzle';
+  return buildUpdateEdit(entity, equipment, { archived }, currency);
 }

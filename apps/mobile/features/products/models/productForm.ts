@@ -1,6 +1,6 @@
 import {
+  buildUpdateEdit,
   createId,
-  extractPayload,
   PRODUCT_CATEGORIES,
   type PriceSchedule,
   type Product,
@@ -95,16 +95,7 @@ export function buildProductUpdate(
   product: Product,
   changes: Partial<ProductFormValues & Pick<Product, 'archived'>>,
 ): RecordEdit {
-  return {
-    entity: 'product',
-    op: 'upsert',
-    recordId: product.id,
-    baseOpId: product.lastOpId,
-    payload: {
-      ...extractPayload('product', product, station.currency),
-      ...changes,
-    },
-  };
+  return buildUpdateEdit('product', product, changes, station.currency);
 }
 
 /** product.unitPrice has no effect after a price change, so a new price is then a change too. */

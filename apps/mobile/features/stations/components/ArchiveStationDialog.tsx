@@ -1,11 +1,9 @@
-import type { Station } from '@forecount/domain';
+import { buildUpdateEdit, type Station } from '@forecount/domain';
 import { ConfirmDialog } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveEdits } from '@/workspace/useSaveEdits';
-
-import { buildArchiveEdit } from '../models/stationEdits';
 
 interface ArchiveStationDialogProps {
   station: Station;
@@ -22,7 +20,13 @@ export function ArchiveStationDialog({
   const { saveEdits, errorMessage } = useSaveEdits();
 
   async function archiveStation(): Promise<void> {
-    if (await saveEdits([buildArchiveEdit(station, true)])) {
+    const edit = buildUpdateEdit(
+      'station',
+      station,
+      { archived: true },
+      station.currency,
+    );
+    if (await saveEdits([edit])) {
       onArchived();
     }
   }

@@ -1,12 +1,10 @@
-import type { Station } from '@forecount/domain';
+import { buildUpdateEdit, type Station } from '@forecount/domain';
 import { Button, IconTile, ListGroup, ListRow } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveEdits } from '@/workspace/useSaveEdits';
 import { useStations } from '@/workspace/useStations';
-
-import { buildArchiveEdit } from '../models/stationEdits';
 
 export function ArchivedStations(): ReactNode {
   const { t } = useTranslation(['stations', 'common']);
@@ -16,7 +14,13 @@ export function ArchivedStations(): ReactNode {
   );
 
   function restoreStation(station: Station): Promise<boolean> {
-    return saveEdits([buildArchiveEdit(station, false)], {
+    const edit = buildUpdateEdit(
+      'station',
+      station,
+      { archived: false },
+      station.currency,
+    );
+    return saveEdits([edit], {
       showsErrorToast: true,
     });
   }

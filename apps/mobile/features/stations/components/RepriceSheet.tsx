@@ -1,4 +1,8 @@
-import type { Product, RecordUpsert } from '@forecount/domain';
+import {
+  buildUpdateEdit,
+  type Product,
+  type RecordUpsert,
+} from '@forecount/domain';
 import {
   Column,
   FormSheet,
@@ -15,8 +19,6 @@ import { z } from 'zod';
 import { useFormatters } from '@/formatting/useFormatters';
 import { useFieldSchemas } from '@/forms/useFieldSchemas';
 import { useSaveEdits } from '@/workspace/useSaveEdits';
-
-import { buildPriceEdit } from '../models/stationEdits';
 
 interface RepriceSheetProps {
   /** The unsaved edit that changes the currency. */
@@ -58,7 +60,12 @@ export function RepriceSheet({
     },
     onSubmit: async ({ value }) => {
       const priceEdits = products.map((product) =>
-        buildPriceEdit(product, priceSchema.parse(value[product.id]), currency),
+        buildUpdateEdit(
+          'product',
+          product,
+          { unitPrice: priceSchema.parse(value[product.id]) },
+          currency,
+        ),
       );
       if (await saveEdits([stationEdit, ...priceEdits])) {
         onSaved();
