@@ -18,6 +18,7 @@ export * from './money/amounts';
 export * from './money/currencies';
 export * from './money/decimalInput';
 export * from './money/decimals';
+export * from './names';
 export * from './permissions/readAccess';
 export * from './permissions/roles';
 export * from './records/balance';

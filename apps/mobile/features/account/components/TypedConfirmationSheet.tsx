@@ -1,9 +1,9 @@
+import { normalizeName } from '@forecount/domain';
 import { Banner, Button, Sheet, Text, TextInput } from '@forecount/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineNotice } from '@/features/auth/components/OfflineNotice';
-import { normalizeName } from '@/features/products/models/names';
 import { useIsOnline } from '@/session/useIsOnline';
 import { useServerRequest } from '@/session/useServerRequest';
 

@@ -1,4 +1,9 @@
-import { createId, type Customer, type Station } from '@forecount/domain';
+import {
+  createId,
+  type Customer,
+  findByName,
+  type Station,
+} from '@forecount/domain';
 import { FormSheet, useAppForm } from '@forecount/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,14 +49,8 @@ export function CustomerSheet({
   }));
 
   function isNameAvailable(name: string): boolean {
-    return (
-      name === defaultValues.name ||
-      !customers.some(
-        (other) =>
-          other.id !== recordId &&
-          other.name.toLowerCase() === name.toLowerCase(),
-      )
-    );
+    const otherCustomers = customers.filter(({ id }) => id !== recordId);
+    return name === defaultValues.name || !findByName(otherCustomers, name);
   }
 
   const schema = z.object({

@@ -1,9 +1,8 @@
-import type { Product } from '@forecount/domain';
+import { findByName, type Product } from '@forecount/domain';
 import type { Option } from '@forecount/ui';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { findByName } from '@/features/products/models/names';
 import type { FieldSchema, FieldSchemas } from '@/forms/fieldSchemas';
 
 import type { Equipment } from './equipmentEdits';

@@ -1,6 +1,10 @@
-import type { Product, RecordEdit, Station } from '@forecount/domain';
+import {
+  normalizeName,
+  type Product,
+  type RecordEdit,
+  type Station,
+} from '@forecount/domain';
 
-import { normalizeName } from './names';
 import { buildProductCreation } from './productForm';
 
 /** Lists each source product whose name the target lacks, once. Archived names count as taken. */

@@ -1,6 +1,7 @@
 import {
   buildUpdateEdit,
   createId,
+  findByName,
   PRODUCT_CATEGORIES,
   type PriceSchedule,
   type Product,
@@ -13,7 +14,6 @@ import { z } from 'zod';
 
 import type { FieldSchemas } from '@/forms/fieldSchemas';
 
-import { findByName } from './names';
 import { buildPriceChangeEdit, getImmediateEffectiveTime } from './priceEdits';
 
 export interface ProductFormValues {

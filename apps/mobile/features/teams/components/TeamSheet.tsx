@@ -3,6 +3,7 @@ import {
   canAccessStation,
   canManageMember,
   createId,
+  findByName,
   type Team,
 } from '@forecount/domain';
 import { FormSheet, type Option, useAppForm } from '@forecount/ui';
@@ -11,7 +12,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { findByName } from '@/features/products/models/names';
 import { joinLabels } from '@/formatting/joinLabels';
 import { useFieldSchemas } from '@/forms/useFieldSchemas';
 import { useIsOnline } from '@/session/useIsOnline';
