@@ -12,6 +12,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { DeleteEntryDialog } from '@/components/DeleteEntryDialog';
 import { joinLabels } from '@/formatting/joinLabels';
 import { useFieldSchemas } from '@/forms/useFieldSchemas';
 import { useIsOnline } from '@/session/useIsOnline';
@@ -22,7 +23,6 @@ import { useStation, useStations } from '@/workspace/useStations';
 import { useMemberName } from '../hooks/useMemberName';
 import { useSyncedRequest } from '../hooks/useSyncedRequest';
 import { listTeamAssignments } from '../models/members';
-import { DeleteTeamDialog } from './DeleteTeamDialog';
 
 interface TeamSheetProps {
   /** As it was when the sheet opened. Undefined for a new team. */
@@ -190,8 +190,11 @@ export function TeamSheet({
         )}
       </form.AppField>
       {team && isDeleting && (
-        <DeleteTeamDialog
-          team={team}
+        <DeleteEntryDialog
+          entity="team"
+          record={team}
+          title={t('teams.deleteTitle', { name: team.name })}
+          message={t('teams.deleteMessage')}
           onDeleted={onClose}
           onCancel={() => setIsDeleting(false)}
         />
