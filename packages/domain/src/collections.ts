@@ -22,7 +22,8 @@ export function sortByKey<Item>(
   getKey: (item: Item) => string,
 ): Item[] {
   return [...items].sort((first, second) => {
-    const [firstKey, secondKey] = [getKey(first), getKey(second)];
+    const firstKey = getKey(first);
+    const secondKey = getKey(second);
     return Number(firstKey > secondKey) - Number(firstKey < secondKey);
   });
 }

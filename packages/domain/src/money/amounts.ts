@@ -32,7 +32,8 @@ export function convertToMajorUnits(
   minorUnits: number | string,
   currency: string,
 ): string {
+  // Big divides many times more slowly than it multiplies.
   return normalizeDecimal(
-    Big(minorUnits).div(10 ** getCurrencyDecimals(currency)),
+    Big(minorUnits).times(`1e-${getCurrencyDecimals(currency)}`),
   );
 }

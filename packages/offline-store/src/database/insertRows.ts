@@ -27,7 +27,7 @@ export async function insertRows<Table extends SQLiteTable>(
     }),
   );
   const names = columns.map(({ key }) => `"${toSnakeCase(key)}"`);
-  const values = columns.map((_, index) => `fields ->> ${index}`);
+  const values = columns.map((_, index) => `fields ->> '$[${index}]'`);
   // Materialising the rows as JSONB parses each one once instead of once per column.
   await connection.run(
     `insert or ${onConflict} into "${getTableName(table)}" (${names.join()})

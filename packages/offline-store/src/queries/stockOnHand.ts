@@ -90,11 +90,11 @@ async function sumLaterMeteredVolumes(
 }
 
 /** Adds stockOnHand, which is currentStock + later receipts − later sales, to each product. */
-export async function addStockOnHand(
+export async function addStockOnHand<Item extends Product>(
   context: QueryContext,
   stationId: string,
-  stationProducts: readonly Product[],
-): Promise<(Product & { stockOnHand: string })[]> {
+  stationProducts: readonly Item[],
+): Promise<(Item & { stockOnHand: string })[]> {
   const productIds = stationProducts.filter(hasStock).map(({ id }) => id);
   const received = await sumLaterQuantities(context, stockReceipts, productIds);
   const sold = await sumLaterQuantities(context, saleLines, productIds);

@@ -40,7 +40,17 @@ export const balances = sqliteTable(
     summary: text({ mode: 'json' }).$type<BalanceSummary>(),
   },
   (table) => [
-    index('balances_station_date').on(table.stationId, table.businessDate),
+    // The later columns let reports list daily totals without reading the large rows.
+    index('balances_station_date').on(
+      table.stationId,
+      table.businessDate,
+      table.status,
+      table.deletedAt,
+      table.totalSales,
+      table.totalExpenses,
+      table.cashExpected,
+      table.cashDeclared,
+    ),
     index('balances_open')
       .on(table.stationId, table.businessDate)
       .where(isOpenBalance),

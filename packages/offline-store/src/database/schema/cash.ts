@@ -1,4 +1,5 @@
 import type { CashMovementType, ExpenseCategory } from '@forecount/domain';
+import { isNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { balanceLineColumns, stationRecordColumns } from './sharedColumns';
@@ -16,7 +17,12 @@ export const expenses = sqliteTable(
     paidFromDrawer: integer({ mode: 'boolean' }).notNull(),
     shiftId: text(),
   },
-  (table) => [index('expenses_station_date').on(table.stationId, table.date)],
+  (table) => [
+    index('expenses_station_date').on(table.stationId, table.date),
+    index('expenses_standalone')
+      .on(table.stationId, table.date)
+      .where(isNull(table.balanceId)),
+  ],
 );
 
 export const cashMovements = sqliteTable(

@@ -54,7 +54,14 @@ export const stockLines = sqliteTable(
   },
   (table) => [
     index('stock_lines_station_date').on(table.stationId, table.date),
-    index('stock_lines_product_date').on(table.productId, table.date),
+    // The last three columns let reports add up a period without reading its rows.
+    index('stock_lines_product_date').on(
+      table.productId,
+      table.date,
+      table.deletedAt,
+      table.sold,
+      table.variance,
+    ),
   ],
 );
 

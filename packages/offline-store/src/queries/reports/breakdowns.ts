@@ -1,25 +1,15 @@
-import {
-  QUANTITY_DECIMALS,
-  type ExpenseCategory,
-  type PaymentMethod,
-} from '@forecount/domain';
-import { and, sql, type SQL } from 'drizzle-orm';
+import type { ExpenseCategory, PaymentMethod } from '@forecount/domain';
+import { and, eq, sql } from 'drizzle-orm';
 
-import { isInList, sumQuantity } from '../../database/columns';
-import { balances } from '../../database/schema';
+import { isInList } from '../../database/columns';
+import { summaryEntries, type Breakdown } from '../../database/schema';
 import type { QueryContext } from '../queryContext';
 import { loadLiveRecords, type LiveRecords } from './loadLiveRecords';
-import { isClosedInPeriod, type ReportFilter } from './reportFilter';
+import { matchesStationsAndDates, type ReportFilter } from './reportFilter';
 import { sumByDay, type DailyAmount } from './sumByDay';
+import { sumClosedEntries, type ClosedTotal } from './sumClosedEntries';
 
-/** The lists of a balance's summary, and the field that identifies a row of each. */
-const KEY_FIELDS = {
-  salesByProduct: 'productId',
-  salesByPaymentMethod: 'paymentMethod',
-  expensesByCategory: 'category',
-};
-
-export type Breakdown = keyof typeof KEY_FIELDS;
+export type { Breakdown };
 
 export interface BreakdownRow<Key extends string = string> {
   stationId: string;
@@ -34,35 +24,14 @@ export interface Breakdowns {
   expensesByCategory: BreakdownRow<ExpenseCategory>[];
 }
 
-const amountTotal = sql<number>`sum(entry.value ->> 'amount')`;
-const quantityTotal = sumQuantity(
-  sql`cast(round((entry.value ->> 'quantity') * ${10 ** QUANTITY_DECIMALS}) as integer)`,
-);
-
-function selectEntries(breakdown: Breakdown): SQL {
-  return sql`json_each(${balances.summary}, ${`$.${breakdown}`}) as entry`;
-}
-
-function selectKey<Key>(breakdown: Breakdown): SQL<Key> {
-  return sql`entry.value ->> ${KEY_FIELDS[breakdown]}`;
-}
-
-function sumClosedAmounts<Key extends string>(
-  { db }: QueryContext,
-  filter: ReportFilter,
+function selectTotals<Key extends string>(
+  totals: readonly ClosedTotal[],
   breakdown: Breakdown,
-): Promise<(BreakdownRow<Key> & { quantity: string })[]> {
-  return db
-    .select({
-      stationId: balances.stationId,
-      key: selectKey<Key>(breakdown).as('entry_key'),
-      amount: amountTotal,
-      quantity: quantityTotal,
-    })
-    .from(balances)
-    .crossJoin(selectEntries(breakdown))
-    .where(isClosedInPeriod(filter))
-    .groupBy(({ stationId, key }) => [key, stationId]);
+): (ClosedTotal & BreakdownRow<Key>)[] {
+  return totals.filter(
+    (total): total is ClosedTotal & BreakdownRow<Key> =>
+      total.breakdown === breakdown,
+  );
 }
 
 function listLiveRows({ openDetails, standaloneExpenses }: LiveRecords): {
@@ -104,26 +73,19 @@ export async function getBreakdowns(
   filter: ReportFilter,
   liveRecords: LiveRecords,
 ): Promise<Breakdowns> {
+  const closedTotals = await sumClosedEntries(context, filter);
   const liveRows = listLiveRows(liveRecords);
   return {
     salesByProduct: [
-      ...(await sumClosedAmounts(context, filter, 'salesByProduct')),
+      ...selectTotals(closedTotals, 'salesByProduct'),
       ...liveRows.salesByProduct,
     ],
     salesByPaymentMethod: [
-      ...(await sumClosedAmounts<PaymentMethod>(
-        context,
-        filter,
-        'salesByPaymentMethod',
-      )),
+      ...selectTotals<PaymentMethod>(closedTotals, 'salesByPaymentMethod'),
       ...liveRows.salesByPaymentMethod,
     ],
     expensesByCategory: [
-      ...(await sumClosedAmounts<ExpenseCategory>(
-        context,
-        filter,
-        'expensesByCategory',
-      )),
+      ...selectTotals<ExpenseCategory>(closedTotals, 'expensesByCategory'),
       ...liveRows.expensesByCategory,
     ],
   };
@@ -136,16 +98,18 @@ export async function listDailyAmounts(
   breakdown: Breakdown,
   keys: readonly string[],
 ): Promise<DailyAmount[]> {
+  const { stationId, date, amount } = summaryEntries;
   const closedRows = await context.db
-    .select({
-      stationId: balances.stationId,
-      date: balances.businessDate,
-      amount: amountTotal,
-    })
-    .from(balances)
-    .crossJoin(selectEntries(breakdown))
-    .where(and(isClosedInPeriod(filter), isInList(selectKey(breakdown), keys)))
-    .groupBy(balances.stationId, balances.businessDate);
+    .select({ stationId, date, amount: sql<number>`sum(${amount})` })
+    .from(summaryEntries)
+    .where(
+      and(
+        matchesStationsAndDates(summaryEntries, filter),
+        eq(summaryEntries.breakdown, breakdown),
+        isInList(summaryEntries.key, keys),
+      ),
+    )
+    .groupBy(stationId, date);
   const liveRows = listLiveRows(await loadLiveRecords(context, filter))[
     breakdown
   ];

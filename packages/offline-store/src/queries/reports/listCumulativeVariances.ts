@@ -9,7 +9,7 @@ import { and, between, eq, isNull } from 'drizzle-orm';
 
 import { isInList, sumQuantity } from '../../database/columns';
 import { products, stockLines } from '../../database/schema';
-import { listProducts, type ProductOverview } from '../listProducts';
+import { listPricedProducts } from '../listPricedProducts';
 import type { QueryContext } from '../queryContext';
 import { listOpenBalanceDetails } from './listOpenBalanceDetails';
 import { isOutsideOpenBalances, type ReportFilter } from './reportFilter';
@@ -24,6 +24,7 @@ function sumClosedStockLines(
   productIds: readonly string[],
 ): Promise<{ productId: string; sold: string; variance: string }[]> {
   // A cross join fixes the loop order, so the lines arrive grouped and need no sort.
+  // Every stockLines column used here is in the index stock_lines_product_date.
   return db
     .select({
       productId: products.id,
@@ -38,7 +39,10 @@ function sumClosedStockLines(
         eq(stockLines.productId, products.id),
         between(stockLines.date, filter.fromDate, filter.toDate),
         isNull(stockLines.deletedAt),
-        isOutsideOpenBalances(stockLines.balanceId, filter),
+        isOutsideOpenBalances(
+          { stationId: products.stationId, date: stockLines.date },
+          filter,
+        ),
       ),
     )
     .groupBy(products.id);
@@ -56,11 +60,16 @@ export async function listCumulativeVariances(
     type: 'ids',
     ids: [...filter.stationIds],
   });
-  const rows: { product: ProductOverview; tolerancePct: string }[] = [];
-  for (const { id, varianceTolerancePct: tolerancePct } of stations) {
-    const stationProducts = await listProducts(context, id, filter.toDate);
-    rows.push(...stationProducts.map((product) => ({ product, tolerancePct })));
-  }
+  const pricedProducts = await listPricedProducts(
+    context,
+    filter.stationIds,
+    filter.toDate,
+  );
+  const rows = stations.flatMap(({ id, varianceTolerancePct: tolerancePct }) =>
+    pricedProducts
+      .filter((product) => product.stationId === id)
+      .map((product) => ({ product, tolerancePct })),
+  );
   const productIds = rows.map(({ product }) => product.id);
   const openDetails = await listOpenBalanceDetails(context, filter);
   const linesByProductId = groupItems(

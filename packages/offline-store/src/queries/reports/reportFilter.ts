@@ -23,18 +23,24 @@ export const REPORT_TOPICS: readonly ChangeTopic[] = [
   'stockReceipt',
 ];
 
-type DatedColumns = Record<'stationId' | 'date' | 'deletedAt', SQLiteColumn>;
-export type LineColumns = DatedColumns & { balanceId: SQLiteColumn };
+type DayColumns = Record<'stationId' | 'date', SQLiteColumn>;
+export type LineColumns = DayColumns & { deletedAt: SQLiteColumn };
 
-export function isInPeriod(
-  { stationId, date, deletedAt }: DatedColumns,
+export function matchesStationsAndDates(
+  { stationId, date }: DayColumns,
   filter: ReportFilter,
 ): SQL | undefined {
   return and(
     inArray(stationId, filter.stationIds),
     between(date, filter.fromDate, filter.toDate),
-    isNull(deletedAt),
   );
+}
+
+export function isInPeriod(
+  table: LineColumns,
+  filter: ReportFilter,
+): SQL | undefined {
+  return and(matchesStationsAndDates(table, filter), isNull(table.deletedAt));
 }
 
 function isBalanceInPeriod(filter: ReportFilter): SQL | undefined {
@@ -51,10 +57,13 @@ export function isOpenInPeriod(filter: ReportFilter): SQL | undefined {
 }
 
 export function isOutsideOpenBalances(
-  balanceId: SQLiteColumn,
+  { stationId, date }: DayColumns,
   filter: ReportFilter,
 ): SQL {
-  return sql`${balanceId} not in (select ${balances.id} from ${balances} where ${isOpenInPeriod(filter)})`;
+  return sql`(${date}, ${stationId}) not in (
+    select ${balances.businessDate}, ${balances.stationId} from ${balances}
+    where ${isOpenInPeriod(filter)}
+  )`;
 }
 
 /** Matches the lines of the balances that filter includes. */
@@ -64,8 +73,6 @@ export function isLineInReport(
 ): SQL | undefined {
   return and(
     isInPeriod(table, filter),
-    filter.isClosedOnly
-      ? isOutsideOpenBalances(table.balanceId, filter)
-      : undefined,
+    filter.isClosedOnly ? isOutsideOpenBalances(table, filter) : undefined,
   );
 }

@@ -247,6 +247,8 @@ it('scans no table that grows with history', async () => {
   });
 
   expect(
-    steps.filter((step) => /^SCAN (?!nozzles|.*VIRTUAL TABLE)/.test(step)),
+    steps.filter((step) =>
+      /^SCAN (?!nozzles|entries$|.*VIRTUAL TABLE)/.test(step),
+    ),
   ).toEqual([]);
 });

@@ -90,7 +90,7 @@ function sumClosedStockDays(
         gte(stockLines.date, sql`span.value ->> 'start'`),
         lt(stockLines.date, sql`span.value ->> 'end'`),
         isNotNull(stockLines.opening),
-        isOutsideOpenBalances(stockLines.balanceId, filter),
+        isOutsideOpenBalances(stockLines, filter),
       ),
     )
     .groupBy(sql`span.key`);
