@@ -14,6 +14,7 @@ import {
   OWNER,
   STATION_ID,
   StationFixture,
+  TUESDAY,
 } from '../../test/stationFixture';
 import { calculateNetResult } from '../balances/balanceSummary';
 import { deriveOpeningFloatId } from '../records/recordIds';
@@ -145,11 +146,68 @@ describe('shifts', () => {
     ).toEqual(['invalid_transition']);
   });
 
+  it('return with an entry that was saved before their deletion synced', async () => {
+    const fixture = await StationFixture.create(
+      buildNozzle('0'),
+      buildDraft(MONDAY),
+      firstShift,
+      secondShift,
+      buildDeletion(firstShift),
+    );
+
+    await fixture.closeDay(
+      MONDAY,
+      buildReading(MONDAY, '1400', {
+        boundary: 'shift_end',
+        shiftId: secondShift.recordId,
+      }),
+      buildReading(MONDAY, '800', {
+        boundary: 'shift_end',
+        shiftId: firstShift.recordId,
+      }),
+    );
+
+    expect(fixture.getBalance(MONDAY).summary?.shifts).toMatchObject([
+      { cashExpected: 800_000 },
+      { cashExpected: 600_000 },
+    ]);
+  });
+
   it('cannot be opened by a clerk for someone else', async () => {
     const fixture = await StationFixture.create(buildDraft(MONDAY));
 
     expect(await fixture.pushEdits([secondShift], { member: CLERK })).toEqual([
       'forbidden',
     ]);
+  });
+});
+
+describe('a float that an offline device carries over', () => {
+  function buildFloat(date: string, amount: number) {
+    const balanceId = getBalanceId(date);
+    return buildUpsert(
+      'cashMovement',
+      { balanceId, type: 'opening_float', amount, currency: 'MAD' },
+      deriveOpeningFloatId(balanceId),
+    );
+  }
+  const carriedFloat = buildFloat(TUESDAY, 500);
+
+  it.each([
+    ['correction', buildFloat(TUESDAY, 800), 800],
+    ['deletion', buildDeletion(carriedFloat), 0],
+  ])('loses to an earlier %s', async (_name, edit, expectedFloat) => {
+    const fixture = await StationFixture.create();
+    await fixture.closeDay(MONDAY, buildFloat(MONDAY, 500));
+    await fixture.saveEdits([buildDraft(TUESDAY), carriedFloat, edit], {
+      createdAt: '2027-01-05T08:00:00.000Z',
+    });
+
+    await fixture.pushEdits([{ ...carriedFloat, baseOpId: null }], {
+      member: CLERK,
+    });
+
+    const { summary } = await fixture.loadDetail(TUESDAY);
+    expect(summary.cash.openingFloat).toBe(expectedFloat);
   });
 });

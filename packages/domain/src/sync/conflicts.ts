@@ -34,15 +34,15 @@ export function resolveConflict<E extends MergedEntity>(
   storedRecord: RecordByEntity[E],
   context: OpContext,
 ): boolean {
+  const station = requireRecord(context, 'station', getStationId(record));
   const priorityDifference =
-    (rules.getMergePriority?.(record) ?? 0) -
-    (rules.getMergePriority?.(storedRecord) ?? 0);
+    (rules.getMergePriority?.(record, station) ?? 0) -
+    (rules.getMergePriority?.(storedRecord, station) ?? 0);
   const isWinner =
     priorityDifference === 0
       ? isLaterEdit(context, storedRecord.updatedAt)
       : priorityDifference > 0;
 
-  const station = requireRecord(context, 'station', getStationId(record));
   function describeEdit(editedRecord: RecordByEntity[E]): ConflictingEdit {
     return {
       userId: editedRecord.updatedBy,

@@ -3,6 +3,7 @@ import type { Balance } from '../records/balance';
 import type { PayloadByEntity, RecordByEntity } from '../records/entities';
 import type { RecordMetadata } from '../records/fields';
 import type { EditableEntity } from '../records/payloads';
+import type { Station } from '../records/station';
 import type { OpContext } from './opContext';
 
 /** Entities whose concurrent edits merge per record. A balance has its own handler. */
@@ -39,7 +40,7 @@ export interface EntityRules<E extends MergedEntity> {
   /** Throws for a change that the role or the station's state does not allow. */
   checkChange?: (change: RecordChange<E>, context: OpContext) => void;
   /** Of two concurrent edits, the one with the higher priority wins, whatever its time. */
-  getMergePriority?: (record: RecordByEntity[E]) => number;
+  getMergePriority?: (record: RecordByEntity[E], station: Station) => number;
   /** Runs after the record is stored. It can still throw an OpRejection. */
   applySideEffects?: (change: RecordChange<E>, context: OpContext) => void;
 }

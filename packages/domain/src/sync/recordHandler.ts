@@ -137,6 +137,20 @@ function checkBalancesOpen<E extends MergedEntity>(
   }
 }
 
+/** A deleted shift returns with its entry, which no step could otherwise show or order. */
+function restoreShift(
+  record: RecordByEntity[MergedEntity],
+  { records }: OpContext,
+): void {
+  if (
+    record.deletedAt === null &&
+    'shiftId' in record &&
+    record.shiftId !== null
+  ) {
+    records.updateFields('shift', record.shiftId, { deletedAt: null });
+  }
+}
+
 function storeChange<E extends MergedEntity>(
   rules: EntityRules<E>,
   change: ValidatedChange<E>,
@@ -149,6 +163,7 @@ function storeChange<E extends MergedEntity>(
   const createdBy =
     storedRecord?.createdBy ?? lateEntry?.createdBy ?? record.createdBy;
   context.records.put(rules.entity, { ...record, createdBy });
+  restoreShift(record, context);
   if (lateEntry && isLateEntryDecidedBy(context, lateEntry, payload)) {
     resolveLateEntry(context, lateEntry);
   }

@@ -9,6 +9,11 @@ export const handleCashMovementOp = createRecordHandler({
   isDeletable: true,
   isShared: (movement) => movement.type === 'opening_float',
   locksCurrency: () => true,
+  // Devices save the carried float by themselves, so it never beats a user's change.
+  getMergePriority: ({ type, amount, deletedAt }, { carriedFloat }) =>
+    Number(
+      type !== 'opening_float' || deletedAt !== null || amount !== carriedFloat,
+    ),
   buildFields({ currency: _currency, ...fields }, context) {
     const floatId = deriveOpeningFloatId(fields.balanceId);
     assertValidPayload(
