@@ -1,4 +1,8 @@
-import { deriveOpeningFloatId, type RecordEdit } from '@forecount/domain';
+import {
+  addDays,
+  deriveOpeningFloatId,
+  type RecordEdit,
+} from '@forecount/domain';
 import {
   buildDeletion,
   buildDraft,
@@ -43,6 +47,16 @@ async function listCarriedAmounts(...edits: RecordEdit[]) {
 
 it('carries the float of the last closed day', async () => {
   expect(await listCarriedAmounts()).toEqual([500]);
+});
+
+it('ignores the float of a later closed day', async () => {
+  const thursday = addDays(WEDNESDAY, 1);
+
+  expect(
+    await listCarriedAmounts(
+      ...buildClosedDay(thursday, buildFloat(thursday, 900)),
+    ),
+  ).toEqual([500]);
 });
 
 it('prefers the float of a previous day that is still a draft', async () => {

@@ -11,15 +11,29 @@ import { cashMovements } from '../database/schema';
 import { getRecord } from './getRecord';
 import type { QueryContext } from './queryContext';
 
+/** station.carriedFloat follows the latest close, so it serves only when closedDate is a stub. */
+async function getClosedFloat(
+  context: QueryContext,
+  station: Station,
+  closedDate: string,
+): Promise<number> {
+  const balanceId = deriveBalanceId(station.id, closedDate);
+  const balance = await getRecord(context, 'balance', balanceId);
+  return balance?.summary?.cash.openingFloat ?? station.carriedFloat;
+}
+
 /** Returns 0 when date has its own float, or had one that a user removed. */
 async function findCarriedAmount(
-  { db, reader }: QueryContext,
+  context: QueryContext,
   station: Station,
   date: string,
 ): Promise<number> {
-  const closedDate = await reader.findPreviousClosedDate(station.id, date);
+  const closedDate = await context.reader.findPreviousClosedDate(
+    station.id,
+    date,
+  );
   // Yesterday can still be a draft, whose float is not yet in carriedFloat.
-  const [latestFloat] = await db
+  const [latestFloat] = await context.db
     .select()
     .from(cashMovements)
     .where(
@@ -33,7 +47,7 @@ async function findCarriedAmount(
     .orderBy(desc(cashMovements.date))
     .limit(1);
   if (!latestFloat) {
-    return station.carriedFloat;
+    return closedDate ? getClosedFloat(context, station, closedDate) : 0;
   }
   const isCarried = latestFloat.date < date && latestFloat.deletedAt === null;
   return isCarried ? latestFloat.amount : 0;
