@@ -1,3 +1,4 @@
+import { getBusinessDate, getLocalTime } from '../dates/timezones';
 import type { PriceChange, Product } from '../records/product';
 import { sortPriceChanges } from './prices';
 
@@ -13,6 +14,16 @@ export interface PriceSchedule {
   /** The change that set currentPrice; null while the product's own unitPrice applies. */
   currentChange: PriceChange | null;
   nextChange: PriceChange | null;
+}
+
+export function getLocalDateTime(
+  instant: Date,
+  timezone: string,
+): LocalDateTime {
+  return {
+    date: getBusinessDate(instant, timezone),
+    time: getLocalTime(instant, timezone),
+  };
 }
 
 export function isPriceChangeScheduled(

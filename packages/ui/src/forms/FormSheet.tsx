@@ -8,6 +8,7 @@ import { ConfirmDialog } from '../overlays/ConfirmDialog';
 import { Sheet, type SheetProps } from '../overlays/Sheet';
 import { useLabels } from '../theme/labels';
 import { useWidthClass } from '../theme/useWidthClass';
+import { useCountChangedSheet } from './changedSheets';
 import { submitForm } from './submitForm';
 
 interface FormSheetProps extends Omit<SheetProps, 'footer'> {
@@ -36,6 +37,7 @@ export function FormSheet({
   const isUnchanged = useSelector(form.store, (state) => state.isDefaultValue);
   const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useCountChangedSheet(!isUnchanged);
 
   function requestClose(): void {
     if (isSubmitting) return;

@@ -1,5 +1,6 @@
 import { getLocalValue } from '@forecount/offline-store';
-import type { ReactNode } from 'react';
+import { SetChangedSheetCountContext } from '@forecount/ui';
+import { useState, type ReactNode } from 'react';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ScreenFrame } from '@/components/ScreenFrame';
@@ -45,9 +46,18 @@ export function StepGuard({ stepName, children }: StepGuardProps): ReactNode {
   );
 }
 
-/** A step with unsaved input stays visible, and StepFrame explains the lock. */
+/** A step with unsaved input, in its rows or in a sheet, stays visible, and StepFrame explains the lock. */
 function LockBoundary({ children }: { children: ReactNode }): ReactNode {
   const { lock } = useWizard();
-  const hasUnsavedInput = useDraftSelector(hasInput);
-  return lock && !hasUnsavedInput ? <LockedDay lock={lock} /> : children;
+  const hasRowInput = useDraftSelector(hasInput);
+  const [changedSheetCount, setChangedSheetCount] = useState(0);
+
+  if (lock && !hasRowInput && changedSheetCount === 0) {
+    return <LockedDay lock={lock} />;
+  }
+  return (
+    <SetChangedSheetCountContext value={setChangedSheetCount}>
+      {children}
+    </SetChangedSheetCountContext>
+  );
 }

@@ -30,6 +30,8 @@ export interface DraftRow<Values extends RowValues = RowValues> {
   defaultValues: Values;
   /** Keeps the entry when its values return to the defaults, so that the row stays listed. */
   keepsBlankEntry?: boolean;
+  /** Defaults that change with time, and that the first edit therefore copies. */
+  pinnedValues?: RowValues;
 }
 
 export function getRowValues<Values extends RowValues>(
@@ -57,7 +59,10 @@ export function updateEntry(
     baseOpId: row.record?.lastOpId ?? null,
     values: row.record ? row.defaultValues : {},
   };
-  const entry = { baseOpId, values: { ...values, ...changes } };
+  const entry = {
+    baseOpId,
+    values: { ...row.pinnedValues, ...values, ...changes },
+  };
   const isUnchanged = shallow(getRowValues(row, entry), row.defaultValues);
   return isUnchanged && !row.keepsBlankEntry
     ? removeEntry(entries, row.id)

@@ -13,8 +13,8 @@ export interface Wizard extends BalanceWorksheet, ShiftSelection {
   member: Member;
   /** Empty once the day has its float, or when there is none to carry. */
   carriedFloatEdits: RecordEdit[];
-  /** When the records were read. */
-  readAt: Date;
+  /** The HH:mm whose prices a new sale line gets. */
+  priceTime: string;
   lock: WizardLock | null;
   inputContext: InputContext;
   openStep: (stepName: StepName) => void;

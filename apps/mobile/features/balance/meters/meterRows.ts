@@ -1,9 +1,13 @@
 import {
   deriveMeterReadingId,
   getDayPrices,
+  getLocalDateTime,
+  isPriceChangeScheduled,
   sortMeterReadings,
+  type BalanceDetail,
   type MeterReading,
   type Nozzle,
+  type PriceChange,
   type Product,
 } from '@forecount/domain';
 
@@ -39,6 +43,8 @@ export interface NozzleGroup {
   product: Product;
   openingReading: string;
   openingPrice: string;
+  /** The price changes from before openingReading was handed over. They apply without a reading. */
+  earlierChangeIds: (string | null)[];
   rows: MeterRow[];
 }
 
@@ -59,6 +65,24 @@ function getDefaultValues(
     newMeterReading: formatDecimalInput(record?.newMeterReading),
     isRepriced: '',
   };
+}
+
+function listChangesBeforeHandover(
+  changes: readonly PriceChange[],
+  shiftId: string | null,
+  { shifts, station }: BalanceDetail,
+): PriceChange[] {
+  const handedOverAt = shifts.find(({ id }) => id === shiftId)?.handedOverAt;
+  if (!handedOverAt) {
+    return [];
+  }
+  const handoverTime = getLocalDateTime(
+    new Date(handedOverAt),
+    station.timezone,
+  );
+  return changes.filter(
+    (change) => !isPriceChangeScheduled(change, handoverTime),
+  );
 }
 
 function buildNozzleGroup(
@@ -135,19 +159,36 @@ function buildNozzleGroup(
       (price, row) => row.nextUnitPrice ?? price,
       openingPrice,
     ),
+    earlierChangeIds: listChangesBeforeHandover(
+      changes,
+      earlierRows.at(-1)?.shiftId ?? null,
+      detail,
+    ).map(({ id }) => id),
     rows: dayRows.filter((row) => row.shiftId === shiftId),
   };
 }
 
-/** An archived nozzle stays listed while the selected shift has its readings. */
-export function buildNozzleGroups(wizard: Wizard): NozzleGroup[] {
+/** An archived nozzle stays listed while the selected shift has its readings, saved or in typedRowIds. */
+export function buildNozzleGroups(
+  wizard: Wizard,
+  typedRowIds: readonly string[] = [],
+): NozzleGroup[] {
   return wizard.nozzles.flatMap((nozzle) => {
-    const product = wizard.products.find(({ id }) => id === nozzle.productId);
+    // A stored reading keeps its product when the nozzle is given another.
+    const { productId } =
+      wizard.detail.meterReadings.find(
+        ({ nozzleId, shiftId }) =>
+          nozzleId === nozzle.id && shiftId === wizard.shiftId,
+      ) ?? nozzle;
+    const product = wizard.products.find(({ id }) => id === productId);
     if (!product) {
       return [];
     }
     const group = buildNozzleGroup(nozzle, product, wizard);
     const isActive = !nozzle.archived && !product.archived;
-    return isActive || group.rows.some((row) => row.record) ? [group] : [];
+    const hasReadings = group.rows.some(
+      (row) => row.record || typedRowIds.includes(row.id),
+    );
+    return isActive || hasReadings ? [group] : [];
   });
 }

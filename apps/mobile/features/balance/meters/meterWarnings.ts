@@ -12,7 +12,7 @@ function hasClosingReading(readings: readonly ParsedReading[]): boolean {
 }
 
 function listNozzleWarnings(
-  { nozzle, product }: NozzleGroup,
+  { nozzle, product, earlierChangeIds }: NozzleGroup,
   readings: readonly ParsedReading[],
   { t, formatters, currency }: InputContext,
 ): string[] {
@@ -35,6 +35,7 @@ function listNozzleWarnings(
     if (
       row.nextUnitPrice !== null &&
       fields === null &&
+      !earlierChangeIds.includes(row.priceChangeId) &&
       hasClosingReading(readings)
     ) {
       warnings.push(

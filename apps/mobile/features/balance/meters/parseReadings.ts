@@ -150,9 +150,11 @@ export function parseReadings(
       amount,
     });
 
+    if (parsed.fields || group.earlierChangeIds.includes(row.priceChangeId)) {
+      productPrice = row.nextUnitPrice ?? productPrice;
+    }
     if (parsed.fields) {
       openingReading = parsed.fields.reading;
-      productPrice = row.nextUnitPrice ?? productPrice;
       hasNewPeriod = row.record === undefined;
     } else if (row.record) {
       hasNewPeriod = true;

@@ -2,9 +2,8 @@ import {
   calculateLineAmount,
   canEditEntry,
   createId,
-  getBusinessDate,
-  getEffectivePrice,
-  getLocalTime,
+  getDayPrices,
+  getPriceSchedule,
   groupItems,
   listChangedEdits,
   MAX_AMOUNT,
@@ -28,8 +27,6 @@ import {
 import type { ProductItem } from '../hooks/useProductList';
 import type { Wizard } from '../hooks/useWizard';
 import type { InputContext } from '../models/inputContext';
-
-const MINUTE_MS = 60_000;
 
 /** Sorts before every UUIDv7, so a product's first row stays first. */
 const FIRST_LINE_KEY = '0';
@@ -64,20 +61,8 @@ export function getSaleRowId(productId: string, lineKey: string): string {
   return `${productId}/${lineKey}`;
 }
 
-/** Returns the HH:mm before which price changes apply, or undefined for the end of the day. */
-function getPriceCutoffTime({
-  detail,
-  shift,
-  readAt,
-}: Wizard): string | undefined {
-  const { timezone } = detail.station;
-  const endTime = shift?.handedOverAt
-    ? Date.parse(shift.handedOverAt)
-    : readAt.getTime();
-  const cutoff = new Date(endTime + MINUTE_MS);
-  return getBusinessDate(cutoff, timezone) === detail.businessDate
-    ? getLocalTime(cutoff, timezone)
-    : undefined;
+function getLineKey(rowId: string): string {
+  return rowId.slice(rowId.indexOf('/') + 1);
 }
 
 /** Lists the rows of the selected shift by product. addedRowIds exist only as unsaved input. */
@@ -89,7 +74,7 @@ export function buildSaleGroups(
   const { detail, products, priceChanges, shiftId, isShiftReadOnly, member } =
     wizard;
   const { formatters, currency } = wizard.inputContext;
-  const cutoffTime = getPriceCutoffTime(wizard);
+  const priceDateTime = { date: detail.businessDate, time: wizard.priceTime };
   const changesByProductId = groupItems(
     priceChanges,
     (change) => change.productId,
@@ -115,14 +100,14 @@ export function buildSaleGroups(
 
   function buildRow(product: Product, id: string): SaleRow {
     const line = linesByRowId.get(id);
-    const unitPrice =
+    const changes = changesByProductId.get(product.id) ?? [];
+    const unitPrice = formatters.formatCurrencyInput(
       line?.unitPrice ??
-      getEffectivePrice(
-        product,
-        changesByProductId.get(product.id) ?? [],
-        detail.businessDate,
-        cutoffTime,
-      );
+        getPriceSchedule(product, changes, priceDateTime).currentPrice,
+      currency,
+    );
+    const hasSeveralPrices =
+      getDayPrices(product, changes, detail.businessDate).changes.length > 0;
     return {
       id,
       product,
@@ -130,9 +115,10 @@ export function buildSaleGroups(
       isReadOnly:
         isShiftReadOnly || (line !== undefined && !canEditEntry(member, line)),
       keepsBlankEntry: !line,
+      pinnedValues: hasSeveralPrices ? { unitPrice } : undefined,
       defaultValues: {
         quantity: formatters.formatDecimalInput(line?.quantity),
-        unitPrice: formatters.formatCurrencyInput(unitPrice, currency),
+        unitPrice,
         paymentMethod: line?.paymentMethod ?? 'cash',
         customerId: line?.customerId ?? '',
         reference: line?.reference ?? '',
@@ -206,11 +192,13 @@ export function buildSaleEdits(
   const { currency } = inputContext;
   const { quantity, unitPrice, paymentMethod, customerId, reference } =
     parseSaleRow(row, entry, inputContext);
+  // An edit of a line that another device has deleted keeps its id, so the two merge.
+  const isNewLine = !row.record && entry.baseOpId === null;
   return listChangedEdits({
     entity: 'saleLine',
-    recordId: row.record?.id ?? createId(),
+    recordId: isNewLine ? createId() : getLineKey(row.id),
     storedRecord: row.record,
-    baseOpId: row.record ? entry.baseOpId : null,
+    baseOpId: entry.baseOpId,
     currency,
     payload:
       quantity === null || unitPrice === null

@@ -55,12 +55,15 @@ export function buildSalesModel(
   wizard: Wizard,
   addedRowIds: readonly string[],
 ): SalesModel {
-  const nozzleGroups = buildNozzleGroups(wizard);
+  const nozzleGroups = buildNozzleGroups(wizard, addedRowIds);
   const paymentRows = buildPaymentRows(wizard, addedRowIds);
   const hasFuelPayments =
     nozzleGroups.length > 0 || paymentRows.some((row) => row.record);
   const meteredProductIds = new Set(
-    nozzleGroups.map(({ product }) => product.id),
+    nozzleGroups.flatMap(({ nozzle, product }) => [
+      nozzle.productId,
+      product.id,
+    ]),
   );
   const saleGroups = buildSaleGroups(wizard, meteredProductIds, addedRowIds);
   return {

@@ -1,4 +1,3 @@
-import { buildDayEdits } from '../models/dayEdits';
 import { BALANCE_STEPS, type Expense } from '@forecount/domain';
 import {
   BarListRow,
@@ -26,9 +25,11 @@ import { StepFrame } from '../components/StepFrame';
 import { StepGuard } from '../components/StepGuard';
 import { useDraft } from '../draft/useDraft';
 import { useWizard } from '../hooks/useWizard';
+import { buildDayEdits } from '../models/dayEdits';
 import { HandoverSheet } from '../shifts/HandoverSheet';
 import { ShiftControls } from '../shifts/ShiftControls';
 import { usesShifts } from '../shifts/shiftRules';
+import { useCashShift } from '../shifts/useCashShift';
 
 export function ExpensesStepScreen(): ReactNode {
   return (
@@ -41,7 +42,8 @@ export function ExpensesStepScreen(): ReactNode {
 function ExpensesStep(): ReactNode {
   const { t } = useTranslation(['balance', 'common']);
   const wizard = useWizard();
-  const { detail, shift, shiftId, isShiftReadOnly, openStep } = wizard;
+  const { detail, isShiftReadOnly, openStep } = wizard;
+  const { shift, shiftId, selectShift } = useCashShift();
   const { station, businessDate, expenses } = detail;
   const draft = useDraft();
   const [expenseSheet, setExpenseSheet] = useState<{
@@ -71,7 +73,11 @@ function ExpensesStep(): ReactNode {
       subtitle={t('expenses.subtitle')}
       controls={
         usesShifts(detail) && (
-          <ShiftControls onHandOver={() => setIsHandingOver(true)} />
+          <ShiftControls
+            shift={shift}
+            onSelect={selectShift}
+            onHandOver={() => setIsHandingOver(true)}
+          />
         )
       }
       mainAction={{ label: t('common:actions.save'), onPress: saveStep }}

@@ -88,7 +88,11 @@ function SalesStep(): ReactNode {
   const SaleGroupView = hasTable ? SaleTableRows : SaleCard;
   const hasMeters = model.nozzleGroups.length > 0;
   const controls = usesShifts(wizard.detail) && (
-    <ShiftControls onHandOver={() => saveSales('handover')} />
+    <ShiftControls
+      shift={shift}
+      onSelect={wizard.selectShift}
+      onHandOver={() => saveSales('handover')}
+    />
   );
   const totalsCard = <SalesTotalsCard model={model} />;
   const fuelSections = (

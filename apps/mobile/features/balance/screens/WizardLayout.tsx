@@ -21,9 +21,9 @@ import { goBack } from '@/navigation/goBack';
 import { useBusinessDate } from '@/workspace/useBusinessDate';
 import { useMember } from '@/workspace/useMember';
 import { useStoreQuery } from '@/workspace/useStoreQuery';
-import { useWorkspace } from '@/workspace/WorkspaceContext';
 
 import { getStepHref } from '../balanceRoutes';
+import { usePriceTime } from '../hooks/usePriceTime';
 import { WizardContext, type Wizard } from '../hooks/useWizard';
 import { createInputContext } from '../models/inputContext';
 import { getWizardLock } from '../models/wizardLock';
@@ -67,7 +67,6 @@ function WorksheetLoader({
   stationId: string;
   date: string;
 }): ReactNode {
-  const { store } = useWorkspace();
   const { formatDateTitle } = useFormatters();
   const query = useStoreQuery({
     queryKey: ['balanceWorksheet', stationId, date],
@@ -75,7 +74,6 @@ function WorksheetLoader({
     read: async (context) => ({
       worksheet: await getBalanceWorksheet(context, stationId, date),
       carriedFloatEdits: await listCarriedFloatEdits(context, stationId, date),
-      readAt: store.clock.getTime(),
     }),
   });
 
@@ -96,17 +94,13 @@ function WorksheetLoader({
   );
 }
 
-interface WizardProviderProps extends Pick<
-  Wizard,
-  'carriedFloatEdits' | 'readAt'
-> {
+interface WizardProviderProps extends Pick<Wizard, 'carriedFloatEdits'> {
   worksheet: BalanceWorksheet;
 }
 
 function WizardProvider({
   worksheet,
   carriedFloatEdits,
-  readAt,
 }: WizardProviderProps): ReactNode {
   const { t } = useTranslation('balance');
   const { detail } = worksheet;
@@ -117,13 +111,14 @@ function WizardProvider({
   const today = useBusinessDate(station);
   const [openedOn] = useState(today);
   const shiftSelection = useShiftSelection(detail);
+  const priceTime = usePriceTime(worksheet, shiftSelection.shift);
 
   const wizard: Wizard = {
     ...worksheet,
     ...shiftSelection,
     member,
     carriedFloatEdits,
-    readAt,
+    priceTime,
     lock: getWizardLock(detail, member, { today, openedOn }),
     inputContext: createInputContext(t, formatters, fields, station.currency),
     openStep: (stepName) =>

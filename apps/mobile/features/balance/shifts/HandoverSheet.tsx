@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { CashBreakdownRows } from '@/features/cash/components/CashBreakdownRows';
+import { ClosedDateNotice } from '@/features/history/components/ClosedDateNotice';
 import { useFieldSchemas } from '@/forms/useFieldSchemas';
 import { useSaveEdits } from '@/workspace/useSaveEdits';
 
@@ -81,10 +82,13 @@ export function HandoverSheet({
   async function deleteShift(): Promise<void> {
     if (await saveEdits([{ ...target, op: 'delete' }])) {
       onClose();
+      wizard.resetShiftSelection();
     }
   }
 
-  const isBlocked = notices.some((notice) => notice.isBlocking);
+  const { balance } = detail;
+  const isDateClosed = balance?.status === 'closed';
+  const isBlocked = isDateClosed || notices.some((notice) => notice.isBlocking);
   const isEmpty = isOpen && !isBlocked && !hasShiftEntries(detail, shift.id);
 
   return (
@@ -102,6 +106,9 @@ export function HandoverSheet({
       }
       onClose={onClose}
     >
+      {isDateClosed && (
+        <ClosedDateNotice balance={balance} canChangeDate={false} />
+      )}
       {notices.map((notice) => (
         <NoticeBanner key={notice.title} notice={notice} />
       ))}

@@ -1,3 +1,4 @@
+import { hasPermission, type Shift } from '@forecount/domain';
 import {
   Badge,
   Button,
@@ -10,31 +11,40 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWizard } from '../hooks/useWizard';
-import { canOpenShift, isShiftOpen } from './shiftRules';
+import { canOpenShift, hasShiftSales, isShiftOpen } from './shiftRules';
 import { useOpenShift } from './useOpenShift';
 import { useShiftLabels } from './useShiftLabels';
 
 const NO_SHIFT = 'none';
 
+interface ShiftControlsProps {
+  shift: Shift | null;
+  onSelect: (shiftId: string | null) => void;
+  onHandOver: Action['onPress'];
+}
+
 /** Shows which shift the step's entries belong to, switches it and hands it over. */
 export function ShiftControls({
+  shift,
+  onSelect,
   onHandOver,
-}: {
-  onHandOver: Action['onPress'];
-}): ReactNode {
+}: ShiftControlsProps): ReactNode {
   const { t } = useTranslation('balance');
-  const { detail, member, lock, shift, isShiftReadOnly, selectShift } =
-    useWizard();
+  const { detail, member, lock, isShiftReadOnly } = useWizard();
   const { getShiftName, getShiftPeriod } = useShiftLabels();
   const openShift = useOpenShift();
   const [isChoosing, setIsChoosing] = useState(false);
+  const offersNoShift =
+    shift === null ||
+    hasPermission(member, 'edit_all_entries') ||
+    hasShiftSales(detail, null);
   const options = [
     ...detail.shifts.map((dayShift) => ({
       value: dayShift.id,
       label: getShiftName(dayShift),
       description: getShiftPeriod(dayShift),
     })),
-    { value: NO_SHIFT, label: t('shifts.none') },
+    ...(offersNoShift ? [{ value: NO_SHIFT, label: t('shifts.none') }] : []),
   ];
 
   async function openOwnShift(): Promise<void> {
@@ -66,7 +76,7 @@ export function ShiftControls({
           title={t('shifts.title')}
           options={options}
           value={shift?.id ?? NO_SHIFT}
-          onChange={(value) => selectShift(value === NO_SHIFT ? null : value)}
+          onChange={(value) => onSelect(value === NO_SHIFT ? null : value)}
           onClose={() => setIsChoosing(false)}
           footer={
             canOpenShift(detail, member) && (

@@ -17,12 +17,15 @@ import {
 export interface ShiftSelection {
   /** The shift that new entries belong to. */
   shift: Shift | null;
+  /** Stays set when another device deletes the shift, which a save then restores. */
   shiftId: string | null;
   /** True for a clerk who views another member's shift, or their own after handover. */
   isShiftReadOnly: boolean;
   /** True until the member opens a shift or chooses to work without one. */
   needsShiftChoice: boolean;
   selectShift: (shiftId: string | null) => void;
+  /** Asks for a shift again, after the member deleted the selected one. */
+  resetShiftSelection: () => void;
 }
 
 export function useShiftSelection(detail: BalanceDetail): ShiftSelection {
@@ -47,10 +50,15 @@ export function useShiftSelection(detail: BalanceDetail): ShiftSelection {
 
   return {
     shift,
-    shiftId: shift?.id ?? null,
+    shiftId: selection.shiftId,
     isShiftReadOnly: !canEdit,
     needsShiftChoice: selection.needsShiftChoice,
     selectShift: (shiftId) =>
       setSelection({ shiftId, needsShiftChoice: false }),
+    resetShiftSelection: () =>
+      setSelection({
+        shiftId: null,
+        needsShiftChoice: detail.station.enabledFeatures.includes('shifts'),
+      }),
   };
 }

@@ -13,6 +13,7 @@ import { z } from 'zod';
 
 import { DeleteEntryDialog } from '@/components/DeleteEntryDialog';
 import { useResolveShiftId } from '@/workspace/useResolveShiftId';
+import { ClosedDateNotice } from '@/features/history/components/ClosedDateNotice';
 import { PhotoField } from '@/features/photos/components/PhotoField';
 import { useFormatters } from '@/formatting/useFormatters';
 import { useFieldSchemas } from '@/forms/useFieldSchemas';
@@ -28,7 +29,7 @@ interface CashMovementSheetProps {
 }
 
 export function CashMovementSheet({
-  detail: { station, balanceId, businessDate },
+  detail: { station, balance, balanceId, businessDate },
   type,
   movement,
   shiftId,
@@ -44,6 +45,7 @@ export function CashMovementSheet({
     isFloat ? deriveOpeningFloatId(balanceId) : createId(),
   );
   const [isDeleting, setIsDeleting] = useState(false);
+  const isDateClosed = balance?.status === 'closed';
   const { currency } = station;
 
   const schema = z.object({
@@ -92,6 +94,7 @@ export function CashMovementSheet({
       title={t(`common:cashMovementTypes.${type}`)}
       subtitle={t(`movements.descriptions.${type}`)}
       submitLabel={t('common:actions.save')}
+      submitDisabled={isDateClosed}
       error={errorMessage}
       destructiveAction={
         movement && {
@@ -101,6 +104,9 @@ export function CashMovementSheet({
       }
       onClose={onClose}
     >
+      {isDateClosed && (
+        <ClosedDateNotice balance={balance} canChangeDate={false} />
+      )}
       <form.AppField name="amount">
         {(field) => (
           <field.NumberField
