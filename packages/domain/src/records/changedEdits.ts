@@ -15,6 +15,14 @@ interface FormRecord<E extends EditableEntity> {
   currency: string;
 }
 
+function buildUpsertEdit<E extends EditableEntity>(
+  target: Pick<FormRecord<E>, 'entity' | 'recordId' | 'baseOpId'>,
+  payload: PayloadByEntity[E],
+): RecordEdit {
+  // TypeScript cannot match a generic entity to one member of the union.
+  return { ...target, op: 'upsert', payload } as RecordEdit;
+}
+
 /** Returns the one edit that turns storedRecord into payload, or none when they agree. */
 export function listChangedEdits<E extends EditableEntity>({
   entity,
@@ -33,7 +41,7 @@ export function listChangedEdits<E extends EditableEntity>({
   const target = { entity, recordId, baseOpId };
   return payload === null
     ? [{ ...target, op: 'delete' }]
-    : [{ ...target, op: 'upsert', payload } as RecordEdit];
+    : [buildUpsertEdit(target, payload)];
 }
 
 /** Returns the upsert that applies changes to record. currency is its station's. */
@@ -43,11 +51,10 @@ export function buildUpdateEdit<E extends EditableEntity>(
   changes: Partial<PayloadByEntity[E]>,
   currency: string,
 ): RecordEdit {
-  return {
-    entity,
-    op: 'upsert',
-    recordId: record.id,
-    baseOpId: record.lastOpId,
-    payload: { ...extractPayload(entity, record, currency), ...changes },
-  } as RecordEdit;
+  const payload: PayloadByEntity[E] = {
+    ...extractPayload(entity, record, currency),
+    ...changes,
+  };
+  const target = { entity, recordId: record.id, baseOpId: record.lastOpId };
+  return buildUpsertEdit(target, payload);
 }
