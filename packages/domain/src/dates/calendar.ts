@@ -25,9 +25,13 @@ export function countDaysBetween(fromDate: string, toDate: string): number {
   return dayjs.utc(toDate).diff(dayjs.utc(fromDate), 'day');
 }
 
-export function listDates({ fromDate, toDate }: DateRange): string[] {
-  const length = countDaysBetween(fromDate, toDate) + 1;
-  return Array.from({ length }, (_, index) => addDays(fromDate, index));
+export function countRangeDays({ fromDate, toDate }: DateRange): number {
+  return countDaysBetween(fromDate, toDate) + 1;
+}
+
+export function listDates(range: DateRange): string[] {
+  const length = countRangeDays(range);
+  return Array.from({ length }, (_, index) => addDays(range.fromDate, index));
 }
 
 /** Returns the week (Monday to Sunday), month or year that contains date. */

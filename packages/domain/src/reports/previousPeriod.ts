@@ -1,7 +1,7 @@
 import {
   addDays,
   addMonths,
-  countDaysBetween,
+  countRangeDays,
   getCalendarRange,
   type DateRange,
 } from '../dates/calendar';
@@ -39,7 +39,7 @@ export function getPreviousPeriod(range: DateRange): DateRange {
   if (startsCalendarUnit(range, 'year')) {
     return subtractMonths(range, 12);
   }
-  const dayCount = countDaysBetween(range.fromDate, range.toDate) + 1;
+  const dayCount = countRangeDays(range);
   return {
     fromDate: addDays(range.fromDate, -dayCount),
     toDate: addDays(range.fromDate, -1),

@@ -1,4 +1,4 @@
-import { addDays, type Station } from '@forecount/domain';
+import { addDays, countRangeDays, type Station } from '@forecount/domain';
 import { Button, List, ListRow, SectionHeader } from '@forecount/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { useSyncNow } from '@/workspace/useSyncStatus';
 
 import { useScrollRestoration } from '../hooks/useScrollRestoration';
 import { useSelectionScroll } from '../hooks/useSelectionScroll';
-import { countRangeDays, type HistoryItem } from '../models/historyItems';
+import type { HistoryItem } from '../models/historyItems';
 import { HistoryDayRow } from './HistoryDayRow';
 import { type StartableDates, StartDaySheet } from './StartDaySheet';
 

@@ -1,6 +1,6 @@
 import {
   addDays,
-  countDaysBetween,
+  countRangeDays,
   type DateRange,
   groupItems,
   listDates,
@@ -14,10 +14,6 @@ export type HistoryItem =
   | { type: 'month'; date: string }
   | { type: 'day'; date: string; row: HistoryRow | null }
   | { type: 'skippedRange'; date: string; range: DateRange };
-
-export function countRangeDays({ fromDate, toDate }: DateRange): number {
-  return countDaysBetween(fromDate, toDate) + 1;
-}
 
 function listSkippedItems(range: DateRange): HistoryItem[] {
   if (countRangeDays(range) > MAX_SEPARATE_SKIPPED_DAY_COUNT) {

@@ -1,5 +1,5 @@
 import {
-  countDaysBetween,
+  countRangeDays,
   getCalendarRange,
   splitDateRange,
   type DateRange,
@@ -17,21 +17,17 @@ const INTERVALS: ReportInterval[] = ['day', 'week', 'month'];
 const DEFAULT_DAY_COUNTS = { day: 31, week: 120, month: Infinity };
 const MAX_DAY_COUNTS = { day: 92, week: 550, month: Infinity };
 
-function countDays({ fromDate, toDate }: DateRange): number {
-  return countDaysBetween(fromDate, toDate) + 1;
-}
-
 /** Lists the intervals whose bars stay wide enough to see. */
 export function listIntervals(range: DateRange): ReportInterval[] {
   return INTERVALS.filter(
-    (interval) => countDays(range) <= MAX_DAY_COUNTS[interval],
+    (interval) => countRangeDays(range) <= MAX_DAY_COUNTS[interval],
   );
 }
 
 export function getDefaultInterval(range: DateRange): ReportInterval {
   return (
     INTERVALS.find(
-      (interval) => countDays(range) <= DEFAULT_DAY_COUNTS[interval],
+      (interval) => countRangeDays(range) <= DEFAULT_DAY_COUNTS[interval],
     ) ?? 'month'
   );
 }
@@ -45,7 +41,7 @@ export function buildTrend(
   const firstYear = getCalendarRange(days[0]?.date ?? range.toDate, 'year');
   const fromDate =
     firstYear.fromDate > range.fromDate ? firstYear.fromDate : range.fromDate;
-  const isLongerThanYear = countDays(range) > 366;
+  const isLongerThanYear = countRangeDays(range) > 366;
   return splitDateRange(
     isLongerThanYear ? { ...range, fromDate } : range,
     interval,
