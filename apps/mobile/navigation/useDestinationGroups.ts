@@ -1,4 +1,4 @@
-import { hasPermission } from '@forecount/domain';
+import { hasPermission, isActiveFuel } from '@forecount/domain';
 import type { QueryContext } from '@forecount/offline-store';
 
 import { useMember } from '@/workspace/useMember';
@@ -25,9 +25,7 @@ async function hasFuelProduct(
     type: 'stations',
     stationIds: [stationId],
   });
-  return products.some(
-    (product) => product.category === 'fuel' && !product.archived,
-  );
+  return products.some(isActiveFuel);
 }
 
 /** Groups the destinations that the member's role and the current station offer. */

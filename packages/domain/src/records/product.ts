@@ -66,3 +66,7 @@ export const priceChangeSchema = z.object({
   ...priceChangeShape,
 });
 export type PriceChange = z.infer<typeof priceChangeSchema>;
+
+export function isActiveFuel(product: Product): boolean {
+  return product.category === 'fuel' && !product.archived;
+}

@@ -1,6 +1,7 @@
 import {
   createId,
   type CalibrationRow,
+  isActiveFuel,
   type Product,
   type Station,
   type Tank,
@@ -27,7 +28,6 @@ import { useEquipmentEdits } from '../hooks/useEquipmentEdits';
 import {
   createEquipmentShape,
   getInitialProductId,
-  isActiveFuel,
   listFuelOptions,
 } from '../models/equipmentForm';
 import { ChartPreview } from './ChartPreview';

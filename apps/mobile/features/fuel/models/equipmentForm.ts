@@ -1,4 +1,4 @@
-import { findByName, type Product } from '@forecount/domain';
+import { findByName, isActiveFuel, type Product } from '@forecount/domain';
 import type { Option } from '@forecount/ui';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
@@ -6,10 +6,6 @@ import { z } from 'zod';
 import type { FieldSchema, FieldSchemas } from '@/forms/fieldSchemas';
 
 import type { Equipment } from './equipmentEdits';
-
-export function isActiveFuel(product: Product): boolean {
-  return product.category === 'fuel' && !product.archived;
-}
 
 export function listFuelOptions(
   products: readonly Product[],

@@ -1,4 +1,4 @@
-import type { Station } from '@forecount/domain';
+import { isActiveFuel, type Station } from '@forecount/domain';
 import type { StationEquipment } from '@forecount/offline-store';
 import { Column, Grid, StateMessage, useGutters } from '@forecount/ui';
 import { router } from 'expo-router';
@@ -20,7 +20,6 @@ import { NozzlesCard } from '../components/NozzlesCard';
 import { TankGaugesCard } from '../components/TankGaugesCard';
 import { TanksCard } from '../components/TanksCard';
 import { useStationEquipment } from '../hooks/useStationEquipment';
-import { isActiveFuel } from '../models/equipmentForm';
 
 export function FuelScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,9 @@
-import { hasStock, type Product, type Station } from '@forecount/domain';
+import {
+  hasStock,
+  isActiveFuel,
+  type Product,
+  type Station,
+} from '@forecount/domain';
 import type { StationEquipment } from '@forecount/offline-store';
 import { ListGroup, ListRow } from '@forecount/ui';
 import { router } from 'expo-router';
@@ -65,17 +70,15 @@ export function ProductSettings({
           onPress={() => onOpen('valuation')}
         />
       )}
-      {product.category === 'fuel' &&
-        !product.archived &&
-        !station.archived && (
-          <ListRow
-            chevron
-            icon="gauge"
-            title={t('common:navigation.fuel')}
-            subtitle={equipmentSummary}
-            onPress={openEquipment}
-          />
-        )}
+      {isActiveFuel(product) && !station.archived && (
+        <ListRow
+          chevron
+          icon="gauge"
+          title={t('common:navigation.fuel')}
+          subtitle={equipmentSummary}
+          onPress={openEquipment}
+        />
+      )}
       {!product.archived && (
         <ListRow
           destructive
