@@ -16,7 +16,7 @@ import { listProductMargins } from '../models/margins';
 import { rankByKey, rankProducts } from '../models/rankings';
 import { BreakdownCard } from './BreakdownCard';
 import { CashDifferenceCard } from './CashDifferenceCard';
-import { CashSections } from './CashSections';
+import { CashReportSections } from './CashReportSections';
 import { CurrencyCard } from './CurrencyCard';
 import { MarginCard } from './MarginCard';
 import { StationComparisonCard } from './StationComparisonCard';
@@ -116,7 +116,7 @@ export function ReportSections({
         />
         <CashDifferenceCard report={report} />
       </Grid>
-      <CashSections report={report} />
+      <CashReportSections report={report} />
     </Column>
   );
 }

@@ -7,7 +7,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useWorkspace } from '@/workspace/WorkspaceContext';
 
 import { describeFailure } from '../models/describeFailure';
-import { EntryRow } from './EntryRow';
+import { UnresolvedEntryRow } from './UnresolvedEntryRow';
 import { EntrySummary } from './EntrySummary';
 
 export function FailedEntryRow({
@@ -45,7 +45,7 @@ export function FailedEntryRow({
 
   return (
     <>
-      <EntryRow
+      <UnresolvedEntryRow
         testID="failed-entry"
         actions={{
           reject: {
@@ -65,7 +65,7 @@ export function FailedEntryRow({
         {errorMessage !== null && (
           <Banner tone="negative" title={errorMessage} />
         )}
-      </EntryRow>
+      </UnresolvedEntryRow>
       {isDiscarding && (
         <ConfirmDialog
           destructive

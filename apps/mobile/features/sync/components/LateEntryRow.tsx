@@ -8,7 +8,7 @@ import { useSaveEdits } from '@/workspace/useSaveEdits';
 
 import { useTextContext } from '../hooks/useTextContext';
 import { describeEntryChanges } from '../models/describeEntry';
-import { EntryRow } from './EntryRow';
+import { UnresolvedEntryRow } from './UnresolvedEntryRow';
 import { EntrySummary } from './EntrySummary';
 
 interface LateEntryRowProps {
@@ -51,7 +51,10 @@ export function LateEntryRow({
 
   return (
     <>
-      <EntryRow testID="late-entry" actions={canDecide ? actions : undefined}>
+      <UnresolvedEntryRow
+        testID="late-entry"
+        actions={canDecide ? actions : undefined}
+      >
         <EntrySummary entry={entry} showsScope={showsScope} changes={changes} />
         <Text variant="small" tone="secondary">
           {t(`late.causes.${event.lateEntry.cause}`, {
@@ -64,7 +67,7 @@ export function LateEntryRow({
             {t('late.waitingForManager')}
           </Text>
         )}
-      </EntryRow>
+      </UnresolvedEntryRow>
       {isDismissing && (
         <ConfirmDialog
           destructive

@@ -12,7 +12,7 @@ import { rankByKey, type RankedRow } from '../models/rankings';
 import { PersonCard } from './PersonCard';
 
 /** Shifts, cash movements and customer payments. Each card appears only when the period has some. */
-export function CashSections({
+export function CashReportSections({
   report,
 }: {
   report: CurrencyReport;

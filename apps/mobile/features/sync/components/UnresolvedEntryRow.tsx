@@ -8,7 +8,7 @@ import {
 } from '@forecount/ui';
 import type { ReactNode } from 'react';
 
-interface EntryRowProps {
+interface UnresolvedEntryRowProps {
   /** Beside the text when they fit, else below it. */
   actions?: { reject: Action; accept: Action };
   testID: string;
@@ -16,11 +16,11 @@ interface EntryRowProps {
 }
 
 /** The layout of an entry that waits for a decision. */
-export function EntryRow({
+export function UnresolvedEntryRow({
   actions,
   testID,
   children,
-}: EntryRowProps): ReactNode {
+}: UnresolvedEntryRowProps): ReactNode {
   const styles = useStyles();
   const isCompact = useWidthClass() === 'compact';
   return (
