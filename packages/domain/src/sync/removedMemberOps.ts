@@ -71,7 +71,7 @@ function findScope(
 }
 
 /** A balance upsert without cash declared only marks progress. */
-function holdsEntry(payload: PayloadByEntity[PushEntity]): boolean {
+function containsEntry(payload: PayloadByEntity[PushEntity]): boolean {
   return !('stepsDone' in payload) || payload.cashDeclared !== null;
 }
 
@@ -100,7 +100,10 @@ export function retainRemovedMemberOps(
       op.op === 'delete'
         ? null
         : payloadSchemas[op.entity].safeParse(op.payload).data;
-    if (payload === undefined || (payload !== null && !holdsEntry(payload))) {
+    if (
+      payload === undefined ||
+      (payload !== null && !containsEntry(payload))
+    ) {
       continue;
     }
     const fields = payload ?? records.get(op.entity, op.recordId);

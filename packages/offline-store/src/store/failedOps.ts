@@ -15,12 +15,12 @@ import type { Transaction } from './transaction';
 
 const isFailed = eq(syncOps.state, 'failed');
 
-/** Deletes each failed op whose record has a later op that the server has answered. */
+/** Deletes each failed op whose record has a later op that the server has processed. */
 export async function clearReplacedFailures({
   db,
 }: Transaction): Promise<void> {
   const laterOps = alias(syncOps, 'later_ops');
-  const answeredLaterOps = db
+  const processedLaterOps = db
     .select({ id: laterOps.id })
     .from(laterOps)
     .where(
@@ -30,7 +30,7 @@ export async function clearReplacedFailures({
         ne(laterOps.state, 'pending'),
       ),
     );
-  await db.delete(syncOps).where(and(isFailed, exists(answeredLaterOps)));
+  await db.delete(syncOps).where(and(isFailed, exists(processedLaterOps)));
 }
 
 /** A delayed duplicate can apply a rejected op, which must then be resent after a restore. */

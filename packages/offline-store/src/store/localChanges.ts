@@ -115,7 +115,7 @@ export async function listUnsettledOps({
     .orderBy(syncOps.sequence);
 }
 
-/** An op that the replay rejects stays queued, because only the server's answer is final. */
+/** An op that the replay rejects stays queued, because only the server's result is final. */
 async function replayOps(tx: Transaction): Promise<void> {
   const ops = await listUnsettledOps(tx);
   const member = ops.length > 0 ? await getOwnMembership(tx) : null;

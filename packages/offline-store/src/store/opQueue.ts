@@ -16,7 +16,7 @@ import type { Transaction } from './transaction';
 /** How long acknowledged ops and photos are resent after a server restore. */
 const RESEND_PERIOD_MS = 30 * 24 * 3_600_000;
 
-export interface AnsweredOp {
+export interface PushedOp {
   op: QueuedOp;
   /** Null when the op was applied or superseded. */
   code: OpFailureCode | null;
@@ -45,7 +45,7 @@ export async function incrementAttempts(
 
 async function markOpsFailed(
   tx: Transaction,
-  rejections: readonly AnsweredOp[],
+  rejections: readonly PushedOp[],
   answeredAt: string,
 ): Promise<void> {
   const earlierFailures = await tx.db
@@ -68,10 +68,10 @@ async function markOpsFailed(
 /** Stores the results of a push, and undoes the local effects of the rejected ops. */
 export async function storePushResults(
   tx: Transaction,
-  answers: readonly AnsweredOp[],
+  pushedOps: readonly PushedOp[],
 ): Promise<void> {
   const answeredAt = tx.clock.getTime().toISOString();
-  const acknowledgedIds = answers
+  const acknowledgedIds = pushedOps
     .filter(({ code }) => code === null)
     .map(({ op }) => op.id);
   await tx.db
@@ -79,7 +79,7 @@ export async function storePushResults(
     .set({ state: 'acknowledged', answeredAt })
     .where(isInList(syncOps.id, acknowledgedIds));
 
-  const rejections = answers.filter(({ code }) => code !== null);
+  const rejections = pushedOps.filter(({ code }) => code !== null);
   if (rejections.length > 0) {
     await markOpsFailed(tx, rejections, answeredAt);
   }

@@ -117,7 +117,7 @@ describe('scheduling', () => {
 
 describe('failures', () => {
   it.each([200, 400, 401, 403, 413])(
-    'settles and wipes nothing on an HTML reply with status %i',
+    'settles and wipes nothing on an HTML response with status %i',
     async (status) => {
       const { device } = await setUpDevice();
       await device.saveEdits(buildExpense(MONDAY));

@@ -18,7 +18,7 @@ const BATCH_REDUCTION_FACTOR = 4;
 
 /** Shrinks after each timeout, so that a backlog still drains over a slow connection. */
 export function getMaxBatchOpCount(ops: readonly QueuedOp[]): number {
-  const attempts = ops.reduce((most, op) => Math.max(most, op.attempts), 0);
+  const attempts = ops.reduce((max, op) => Math.max(max, op.attempts), 0);
   return Math.max(
     MIN_BATCH_OP_COUNT,
     Math.floor(MAX_PUSH_OP_COUNT / BATCH_REDUCTION_FACTOR ** attempts),

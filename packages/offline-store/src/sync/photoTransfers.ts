@@ -47,7 +47,7 @@ export async function uploadPhoto(
   }
 }
 
-/** Tries every photo whose op has been answered, then throws the first error, if any. */
+/** Tries every photo whose op the server has processed, then throws the first error, if any. */
 export async function uploadPendingPhotos(context: SyncContext): Promise<void> {
   const { store } = context;
   const pendingPhotos = await store.read(listPendingPhotos);

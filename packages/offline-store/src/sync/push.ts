@@ -3,7 +3,7 @@ import type { OpResult } from '@forecount/domain';
 
 import type { QueuedOp } from '../database/schema';
 import { listUnsettledOps } from '../store/localChanges';
-import { storePushResults, type AnsweredOp } from '../store/opQueue';
+import { storePushResults, type PushedOp } from '../store/opQueue';
 import {
   getMaxBatchOpCount,
   requestPush,
@@ -15,7 +15,7 @@ import type { SyncContext } from './syncContext';
 function matchResults(
   batch: readonly QueuedOp[],
   results: readonly OpResult[],
-): AnsweredOp[] {
+): PushedOp[] {
   const resultsByOpId = new Map(results.map((result) => [result.opId, result]));
   return batch.map((op) => {
     const result = resultsByOpId.get(op.id);
@@ -32,12 +32,14 @@ function matchResults(
   });
 }
 
-async function storeAnswers(
+async function storeResults(
   context: SyncContext,
-  answers: readonly AnsweredOp[],
+  pushedOps: readonly PushedOp[],
 ): Promise<void> {
-  await context.store.write((tx) => storePushResults(tx, answers));
-  for (const code of new Set(answers.flatMap((answer) => answer.code ?? []))) {
+  await context.store.write((tx) => storePushResults(tx, pushedOps));
+  for (const code of new Set(
+    pushedOps.flatMap((pushedOp) => pushedOp.code ?? []),
+  )) {
     context.reportFailure({ stage: 'push', code });
   }
 }
@@ -54,10 +56,10 @@ export async function pushOps(context: SyncContext): Promise<string> {
     await sendWithBisection(batch, {
       async sendBatch(part) {
         const { results, cursorSuffix = '' } = await requestPush(context, part);
-        await storeAnswers(context, matchResults(part, results));
+        await storeResults(context, matchResults(part, results));
         cursorSuffixes.push(cursorSuffix);
       },
-      handleRefusedOp: (op, code) => storeAnswers(context, [{ op, code }]),
+      handleRefusedOp: (op, code) => storeResults(context, [{ op, code }]),
     });
   }
   // The first covers a restore between two batches, and the last one after them.

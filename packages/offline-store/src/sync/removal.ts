@@ -10,7 +10,7 @@ import { hasErrorCode } from './failures';
 import { uploadPhoto } from './photoTransfers';
 import type { SyncContext } from './syncContext';
 
-/** The server keeps what a removed member sends, and still answers 403. */
+/** The server keeps what a removed member sends, and still returns 403. */
 async function awaitDelivery(request: Promise<unknown>): Promise<void> {
   try {
     await request;

@@ -15,7 +15,7 @@ import {
 } from 'drizzle-orm/sqlite-core';
 
 /**
- * - pending: the server has not answered.
+ * - pending: the server has returned no result.
  * - acknowledged: applied or superseded; replayed until the next complete pull.
  * - settled: its effect has been pulled; kept for a resend after a restore.
  * - failed: rejected; listed for Retry or Discard.
