@@ -56,7 +56,7 @@ describe.each(targets)('$name', (target) => {
     expect((await owner.pullPage(cursor)).changes).toEqual({});
   });
 
-  it('answers each op of a batch with its own result', async () => {
+  it('responds to each op of a batch with its own result', async () => {
     expect(
       await contract.owner.pushEdits(
         buildExpense(MONDAY, { amount: -1 }),
@@ -133,7 +133,7 @@ describe.each(targets)('$name', (target) => {
   });
 
   it.each(['clerk', 'owner'] as const)(
-    "keeps a removed %s's line of an unstarted day, and answers 403",
+    "keeps a removed %s's line of an unstarted day, and returns 403",
     async (role) => {
       const member = await contract.addMember(role);
       await contract.owner.client.removeMembership(member.membershipId);
@@ -156,16 +156,16 @@ describe.each(targets)('$name', (target) => {
     },
   );
 
-  it('answers a stranger with a 403 that wipes no device', async () => {
-    const stranger = await contract.signIn();
+  it('responds to a non-member with a 403 that wipes no device', async () => {
+    const nonMember = await contract.signIn();
 
-    await expect(stranger.pullPage()).rejects.toMatchObject({
+    await expect(nonMember.pullPage()).rejects.toMatchObject({
       status: 403,
       code: 'not_a_member',
     });
   });
 
-  it('answers 401 after a sign-out', async () => {
+  it('returns 401 after a sign-out', async () => {
     await contract.owner.client.deleteSession();
 
     await expect(contract.owner.pullPage()).rejects.toMatchObject({
@@ -174,7 +174,7 @@ describe.each(targets)('$name', (target) => {
     });
   });
 
-  it('answers account_deleted to the token of a deleted account', async () => {
+  it('returns account_deleted for the token of a deleted account', async () => {
     const user = await contract.signIn();
     await user.client.deleteAccount();
 
@@ -184,20 +184,20 @@ describe.each(targets)('$name', (target) => {
     });
   });
 
-  it('answers 400 to a cursor that it did not issue', async () => {
+  it('returns 400 for a cursor that it did not issue', async () => {
     await expect(contract.owner.pullPage('yesterday')).rejects.toMatchObject({
       status: 400,
       code: 'invalid_cursor',
     });
   });
 
-  it('answers 400 to an invalid op envelope', async () => {
+  it('returns 400 for an invalid op envelope', async () => {
     await expect(
       contract.owner.pushOps([{ ...buildOp(expense), id: '1' }]),
     ).rejects.toMatchObject({ status: 400, code: 'invalid_request' });
   });
 
-  it('answers 413 above MAX_PUSH_OP_COUNT', async () => {
+  it('returns 413 above MAX_PUSH_OP_COUNT', async () => {
     const ops = Array.from({ length: MAX_PUSH_OP_COUNT + 1 }, () =>
       buildOp(expense),
     );

@@ -48,7 +48,7 @@ export function describeDatabaseFailure(url: string, error: unknown): string {
     return `${server} refused the login of user "${username}".\nSet ${setting}`;
   }
   if (error instanceof pg.DatabaseError) {
-    return `${server} answered: ${error.message}.\nCreate the database, or set ${setting}`;
+    return `${server} returned: ${error.message}.\nCreate the database, or set ${setting}`;
   }
   // A host name with several addresses fails with one error for each.
   const cause: unknown =

@@ -3,7 +3,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { createLogger } from '../src/logger';
 import { startTestServer } from './support/testServer';
 
-it('answers 200 when the database answers', async () => {
+it('returns 200 when the database responds', async () => {
   const server = await startTestServer();
   onTestFinished(server.stop);
 
@@ -12,7 +12,7 @@ it('answers 200 when the database answers', async () => {
   expect(response).toMatchObject({ status: 200, body: { status: 'ok' } });
 });
 
-it('answers 503 when the database is gone', async () => {
+it('returns 503 when the database is gone', async () => {
   const server = await startTestServer({ logger: createLogger('silent') });
   onTestFinished(server.stop);
   await server.database.drop();

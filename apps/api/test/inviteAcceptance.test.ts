@@ -57,7 +57,7 @@ it('ignores letter case, spaces, dashes and invisible marks in a code', async ()
 });
 
 it.each(['000000', '', 'a\0b', '\ud800'])(
-  'answers 404 to the code %j',
+  'returns 404 for the code %j',
   async (code) => {
     const response = await acceptInvite(organisation.owner, code);
 
@@ -68,14 +68,17 @@ it.each(['000000', '', 'a\0b', '\ud800'])(
 it.each([
   [6.9, '200'],
   [7, '410 invite_expired'],
-])('answers a code that is %d days old with %s', async (dayCount, expected) => {
-  const { code } = await organisation.createInvite();
-  advanceDays(server, dayCount);
+])(
+  'responds to a code that is %d days old with %s',
+  async (dayCount, expected) => {
+    const { code } = await organisation.createInvite();
+    advanceDays(server, dayCount);
 
-  expect(getOutcome(await acceptInvite(await server.signIn(), code))).toBe(
-    expected,
-  );
-});
+    expect(getOutcome(await acceptInvite(await server.signIn(), code))).toBe(
+      expected,
+    );
+  },
+);
 
 it('admits exactly one of several users who accept a code at once', async () => {
   const { code } = await organisation.createInvite();

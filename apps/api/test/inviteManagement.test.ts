@@ -60,7 +60,7 @@ it.each([
   ],
   ['a malformed email', { email: 'amina' }, '400 invalid_request'],
   ['a blank email', { email: ' ' }, '200'],
-])('answers an invite with %s', async (_label, fields, expected) => {
+])('responds to an invite with %s', async (_label, fields, expected) => {
   expect(getOutcome(await organisation.requestInvite(fields))).toBe(expected);
 });
 

@@ -142,7 +142,7 @@ it.each([
 it.each([
   [MAX_PHOTO_BYTE_COUNT, '200'],
   [MAX_PHOTO_BYTE_COUNT + 1, '413 payload_too_large'],
-])('answers a file of %d bytes with %s', async (byteCount, expected) => {
+])('responds to a file of %d bytes with %s', async (byteCount, expected) => {
   expect(getOutcome(await uploadPhoto(Buffer.concat([jpeg], byteCount)))).toBe(
     expected,
   );
@@ -167,7 +167,7 @@ it.each([
     'a truncated form',
     () => postReceipt().type('multipart/form-data; boundary=x').send('--x\r\n'),
   ],
-])('answers 400 to %s', async (_label, sendRequest) => {
+])('returns 400 for %s', async (_label, sendRequest) => {
   expect(getOutcome(await sendRequest())).toBe('400 invalid_request');
 });
 

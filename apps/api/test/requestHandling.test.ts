@@ -28,7 +28,7 @@ it.each([
   ['a name of 81 characters', `{"name":"${'x'.repeat(81)}"}`],
   ['NUL', '{"name":"a\\u0000b"}'],
   ['a lone surrogate', '{"name":"a\\ud800"}'],
-])('answers 400 to %s', async (_label, body) => {
+])('returns 400 for %s', async (_label, body) => {
   expect(getOutcome(await postOrganisation(body))).toBe('400 invalid_request');
 });
 
@@ -47,13 +47,16 @@ it.each([
   ],
   ['Content-Encoding', 'gzip', '400 invalid_request'],
   ['Content-Encoding', 'unknown', '415 unsupported_media_type'],
-])('answers a JSON body with %s: %s by %s', async (name, value, expected) => {
-  const response = await postOrganisation('{"name":"a"}').set(name, value);
+])(
+  'responds to a JSON body with %s: %s by %s',
+  async (name, value, expected) => {
+    const response = await postOrganisation('{"name":"a"}').set(name, value);
 
-  expect(getOutcome(response)).toBe(expected);
-});
+    expect(getOutcome(response)).toBe(expected);
+  },
+);
 
-it('answers 413 to an oversized body', async () => {
+it('returns 413 for an oversized body', async () => {
   const response = await postOrganisation(' '.repeat(100_000));
 
   expect(getOutcome(response)).toBe('413 payload_too_large');
@@ -85,7 +88,7 @@ it.each([
   ['/memberships?organisationId=%', '400 invalid_request'],
   ['/memberships?organisationId=a&organisationId=b', '400 invalid_request'],
   ['/unknown', '404 not_found'],
-])('answers GET %s with %s', async (path, expected) => {
+])('responds to GET %s with %s', async (path, expected) => {
   expect(getOutcome(await user.api.get(path))).toBe(expected);
 });
 

@@ -268,7 +268,7 @@ describe.each(Object.entries(rows))(
     );
 
     it.each(Object.entries(expected))(
-      'answers %s with %s',
+      'responds to %s with %s',
       async (callerName, expectedOutcome) => {
         const organisation = await createOrganisationFixture(server);
         const { api } =

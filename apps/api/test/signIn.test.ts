@@ -225,9 +225,9 @@ it('refuses a provider that is not configured', async () => {
 
 it.each([
   ['is unreachable', () => Promise.reject(new TypeError('fetch failed'))],
-  ['answers 500', async () => new Response('', { status: 500 })],
-  ['answers HTML', async () => new Response('<html>')],
-])("answers 503 when the provider's key server %s", async (_label, fetch) => {
+  ['returns 500', async () => new Response('', { status: 500 })],
+  ['returns HTML', async () => new Response('<html>')],
+])("returns 503 when the provider's key server %s", async (_label, fetch) => {
   const getKey = createRemoteJWKSet(new URL('https://keys.invalid'), {
     [customFetch]: fetch,
   });

@@ -12,7 +12,7 @@ async function buildBundle() {
   const body = await response.text();
   if (!response.ok) {
     throw new Error(
-      `Metro answered ${response.status}: ${body.slice(0, 2000)}`,
+      `Metro returned ${response.status}: ${body.slice(0, 2000)}`,
     );
   }
 }

@@ -164,7 +164,7 @@ it.each([
   },
 );
 
-describe.each([200, 403])('14. a captive portal that answers %i', (status) => {
+describe.each([200, 403])('14. a captive portal that returns %i', (status) => {
   const respondWithHtml = async () =>
     new Response('<html>membership_removed</html>', {
       status,

@@ -10,7 +10,7 @@ import type { Organisation } from '../support/Organisation';
 import type { Server, User } from '../support/server';
 import type { Choices } from './Choices';
 import { entryBuilders, openForm } from './entries';
-import { Ledger } from './Ledger';
+import { SavedOpLog } from './SavedOpLog';
 import { openMemoryConnection } from './memoryConnection';
 
 export interface DevicePlan {
@@ -30,7 +30,7 @@ export class Run {
   readonly choices: Choices;
   readonly stationIds: string[];
   readonly devices: Device[] = [];
-  readonly ledger = new Ledger();
+  readonly savedOpLog = new SavedOpLog();
   readonly delayedRequests: (() => Promise<Response>)[] = [];
   readonly trace: string[] = [];
   retryCount = 0;
@@ -98,7 +98,7 @@ export class Run {
       this.trace.push(`  not saved: ${error.code}`);
       return false;
     }
-    for (const op of await this.ledger.recordNewOps(device)) {
+    for (const op of await this.savedOpLog.recordNewOps(device)) {
       this.trace.push(
         `  op ${op.id}: ${op.op} ${op.entity} ${op.recordId} ${JSON.stringify(op.payload)}`,
       );

@@ -13,8 +13,8 @@ import type { Run } from './Run';
 const STEP_DURATION_MS = 10_000;
 const EXPECTED_FAILURE_CODES = new Set([...REJECTION_CODES, 'unreachable']);
 
-async function healNetwork(run: Run) {
-  run.trace.push('healNetwork');
+async function restoreNetwork(run: Run) {
+  run.trace.push('restoreNetwork');
   while (run.delayedRequests.length > 0) {
     await deliverDelayedRequest(run);
   }
@@ -34,7 +34,7 @@ async function resendSettledOps({ server, organisation }: Run, device: Device) {
 
 /** Names the situations that run reached, to show what the generator covers. */
 function listCoverageLabels(run: Run, snapshot: Snapshot) {
-  const { ops, discardedOpIds } = run.ledger;
+  const { ops, discardedOpIds } = run.savedOpLog;
   const flags = {
     retry: run.retryCount > 0,
     restore: run.restoreCount > 0,
@@ -54,7 +54,7 @@ function listCoverageLabels(run: Run, snapshot: Snapshot) {
   ]);
 }
 
-/** Runs steps, heals the network and checks the invariants. Returns the coverage labels. */
+/** Runs steps, restores the network and checks the invariants. Returns the coverage labels. */
 export async function executePlan(run: Run, { steps }: Plan) {
   for (const step of steps) {
     const deviceIndex = step.deviceIndex % run.devices.length;
@@ -62,7 +62,7 @@ export async function executePlan(run: Run, { steps }: Plan) {
     run.trace.push(`device ${deviceIndex}: ${step.action.name}`);
     await step.action(run, run.devices[deviceIndex]!);
   }
-  await healNetwork(run);
+  await restoreNetwork(run);
 
   const snapshot = await readSnapshot(run.organisation);
   expectConsistentFigures(snapshot);
@@ -71,7 +71,7 @@ export async function executePlan(run: Run, { steps }: Plan) {
     await expectDeviceToMatch(device, snapshot);
     deepStrictEqual(
       {
-        lostOps: await run.ledger.listLostOps(device, snapshot),
+        lostOps: await run.savedOpLog.listLostOps(device, snapshot),
         errorStatuses: device.responseStatuses.filter(
           (status) => status !== 200,
         ),

@@ -92,7 +92,7 @@ export async function backUpOrRestoreServer(run: Run) {
     return;
   }
   const events = await run.organisation.listRecords('balanceEvent');
-  run.ledger.resolvedLateEntries.push(
+  run.savedOpLog.resolvedLateEntries.push(
     ...events.filter(({ resolvedAt }) => resolvedAt !== null),
   );
   await run.restoreBackup();

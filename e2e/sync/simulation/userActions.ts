@@ -41,8 +41,8 @@ export async function addEntry(run: Run, device: Device) {
 }
 
 /** Favours recently saved records, so that edits of different devices overlap. */
-async function pickEntry({ ledger, choices }: Run, device: Device) {
-  for (const { entity, recordId } of ledger.ops.toReversed()) {
+async function pickEntry({ savedOpLog, choices }: Run, device: Device) {
+  for (const { entity, recordId } of savedOpLog.ops.toReversed()) {
     if (
       entity === 'balance' ||
       entity === 'balanceEvent' ||
@@ -228,7 +228,7 @@ export async function decideFailedOp(run: Run) {
   const failedOp = run.choices.pickItem(await device.listFailedOps())!;
   if (run.choices.pickBoolean(20)) {
     await device.store.discardFailedOp(failedOp.id);
-    run.ledger.discardedOpIds.add(failedOp.id);
+    run.savedOpLog.discardedOpIds.add(failedOp.id);
   } else if (
     await run.trySave(device, () => device.store.retryFailedOp(failedOp.id))
   ) {

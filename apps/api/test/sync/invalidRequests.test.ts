@@ -31,7 +31,7 @@ it('accepts a batch at the op limit', async () => {
   expect(new Set(await fixture.pushEdits(edits))).toEqual(new Set(['applied']));
 });
 
-it('answers 413 above the op limit, before validating the ops', async () => {
+it('returns 413 above the op limit, before validating the ops', async () => {
   const response = await fixture.requestPush(
     Array.from({ length: MAX_PUSH_OP_COUNT + 1 }, () => ({})),
   );
@@ -39,7 +39,7 @@ it('answers 413 above the op limit, before validating the ops', async () => {
   expect(getOutcome(response)).toBe('413 payload_too_large');
 });
 
-it('answers 413 above the byte limit', async () => {
+it('returns 413 above the byte limit', async () => {
   const op = fixture.buildOp(
     buildExpense(TODAY, { note: 'x'.repeat(MAX_PUSH_BYTE_COUNT) }),
   );
@@ -50,7 +50,7 @@ it('answers 413 above the byte limit', async () => {
 });
 
 it.each(['', '[', '{}', 'null', '[null]', '[[]]'])(
-  'answers 400 to the body "%s"',
+  'returns 400 for the body "%s"',
   async (body) => {
     expect(getOutcome(await fixture.requestPush(body))).toBe(
       '400 invalid_request',
@@ -66,7 +66,7 @@ it.each([
   { entity: 1 },
   { createdAt: '0000-01-01T00:00:00Z' },
   { createdAt: '2027-02-30T00:00:00Z' },
-])('answers 400 to an op envelope with %j', async (fields) => {
+])('returns 400 for an op envelope with %j', async (fields) => {
   const op = { ...fixture.buildOp(buildExpense(TODAY)), ...fields };
 
   expect(getOutcome(await fixture.requestPush([op]))).toBe(
@@ -75,7 +75,7 @@ it.each([
 });
 
 it.each([{ sentAt: undefined }, { sentAt: 'now' }, { organisationId: '1' }])(
-  'answers 400 to a push query with %o',
+  'returns 400 for a push query with %o',
   async (fields) => {
     const query = {
       organisationId: fixture.organisationId,
@@ -152,7 +152,7 @@ it.each([
       'base64url',
     ),
   ],
-])('answers 400 to a cursor that is %s', async (_description, since) => {
+])('returns 400 for a cursor that is %s', async (_description, since) => {
   expect(getOutcome(await fixture.pullChanges(fixture.owner, since))).toBe(
     '400 invalid_cursor',
   );

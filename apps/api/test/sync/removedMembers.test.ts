@@ -72,13 +72,13 @@ describe('a deleted organisation', () => {
       .expect(204);
   });
 
-  it('answers a push with membership_removed', async () => {
+  it('responds to a push with membership_removed', async () => {
     expect(
       await fixture.requestPush([fixture.buildOp(buildExpense(TODAY))]),
     ).toMatchObject(REMOVED_RESPONSE);
   });
 
-  it('answers a pull with membership_removed', async () => {
+  it('responds to a pull with membership_removed', async () => {
     expect(await fixture.pullChanges(fixture.owner)).toMatchObject(
       REMOVED_RESPONSE,
     );

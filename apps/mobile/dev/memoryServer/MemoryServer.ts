@@ -15,7 +15,7 @@ import { createErrorResponse, handleRequest } from './router';
 import { ServerState } from './ServerState';
 import { pushOps } from './sync';
 
-/** In "removed" mode, the sync routes answer 403 membership_removed. */
+/** In "removed" mode, the sync routes return 403 membership_removed. */
 export const SERVER_MODES = ['normal', 'slow', 'offline', 'removed'] as const;
 export type ServerMode = (typeof SERVER_MODES)[number];
 

@@ -60,7 +60,7 @@ export async function createAppleTokenClient(
     });
     if (!response.ok) {
       throw new Error(
-        `Apple answered ${path} with ${response.status}: ${await response.text()}`,
+        `Apple endpoint ${path} returned ${response.status}: ${await response.text()}`,
       );
     }
     return response;

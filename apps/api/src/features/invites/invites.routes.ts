@@ -17,7 +17,7 @@ import { createInvite, listInvites, revokeInvite } from './invites.service';
 const USER_LIMIT = { maxAttemptCount: 10, windowSeconds: 3600 };
 const ADDRESS_LIMIT = { maxAttemptCount: 100, windowSeconds: 3600 };
 
-function limitWrongCodes<Result>(
+function limitInvalidCodes<Result>(
   { dataSource, userId, request }: SessionContext,
   runAttempt: () => Promise<Result>,
 ): Promise<Result> {
@@ -69,7 +69,7 @@ export const inviteRoutes = [
     input: z.object({ body: inviteCodeBodySchema }),
     output: invitePreviewSchema,
     handle: ({ body }, context) =>
-      limitWrongCodes(context, () => previewInvite(context, body.code)),
+      limitInvalidCodes(context, () => previewInvite(context, body.code)),
   }),
   defineRoute({
     method: 'post',
@@ -79,7 +79,7 @@ export const inviteRoutes = [
     input: z.object({ body: inviteCodeBodySchema }),
     output: z.object({ membership: accountMembershipSchema }),
     handle: ({ body }, context) =>
-      limitWrongCodes(context, async () => ({
+      limitInvalidCodes(context, async () => ({
         membership: await acceptInvite(context, body.code),
       })),
   }),

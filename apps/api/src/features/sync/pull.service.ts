@@ -89,7 +89,7 @@ async function readChanges(
   return filterPulledChanges(batch, { member, balancesById });
 }
 
-/** Answers an idle pull with one query. Returns undefined when cursor is not current. */
+/** Serves an idle pull with one query. Returns undefined when cursor is not current. */
 async function readIdlePage(
   manager: EntityManager,
   memberKey: MemberKey,

@@ -20,7 +20,7 @@ function hasValuesOfOp(values: Record<string, unknown> | null, op: QueuedOp) {
 }
 
 /** Every op that a device reported as saved, kept outside the code under test. */
-export class Ledger {
+export class SavedOpLog {
   readonly ops: SavedOp[] = [];
   readonly discardedOpIds = new Set<string>();
   /** Late entries that were resolved before a restore removed them. */
