@@ -1,7 +1,8 @@
-import { createId, deriveOpeningFloatId } from '@forecount/domain';
+import { createId } from '@forecount/domain';
 import {
   buildDraft,
   buildExpense,
+  buildOpeningFloat,
   buildProduct,
   buildSale,
   buildStation,
@@ -48,15 +49,6 @@ function CashCards() {
       </Card>
     </>
   ) : null;
-}
-
-function buildFloat(date: string) {
-  const balanceId = getBalanceId(date);
-  return buildUpsert(
-    'cashMovement',
-    { balanceId, type: 'opening_float', amount: 50000, currency: 'MAD' },
-    deriveOpeningFloatId(balanceId),
-  );
 }
 
 function buildShiftWithSale(
@@ -180,7 +172,10 @@ it('offers the overnight float to a clerk who cannot read that day', async () =>
   const app = await renderApp({
     component: CashCards,
     login: 'clerk',
-    edits: [...stationEdits, ...buildClosedDay(MONDAY, buildFloat(MONDAY))],
+    edits: [
+      ...stationEdits,
+      ...buildClosedDay(MONDAY, buildOpeningFloat(MONDAY, 50000)),
+    ],
   });
 
   await pressButton('Use as opening float');
@@ -193,7 +188,11 @@ it('offers the overnight float to a clerk who cannot read that day', async () =>
 it('adds a float again after a deletion without a conflict', async () => {
   const app = await renderApp({
     component: CashCards,
-    edits: [...stationEdits, buildDraft(TODAY), buildFloat(TODAY)],
+    edits: [
+      ...stationEdits,
+      buildDraft(TODAY),
+      buildOpeningFloat(TODAY, 50000),
+    ],
   });
   await pressButton(/^Opening float/);
   await pressButton('Delete');
@@ -213,7 +212,10 @@ it('adds a float again after a deletion without a conflict', async () => {
 it('is read-only on a closed balance', async () => {
   await renderApp({
     component: CashCards,
-    edits: [...stationEdits, ...buildClosedDay(TODAY, buildFloat(TODAY))],
+    edits: [
+      ...stationEdits,
+      ...buildClosedDay(TODAY, buildOpeningFloat(TODAY, 50000)),
+    ],
   });
 
   expect(screen.getByTestId('cash-movements')).toHaveTextContent(/500.00/);

@@ -1,13 +1,12 @@
 import type { RecordEdit } from '@forecount/domain';
 import {
   buildNozzle,
+  buildPriceChange,
   buildProduct,
   buildReading,
   buildStation,
-  buildUpsert,
   MONDAY,
   PRODUCT_ID,
-  STATION_ID,
 } from '@forecount/domain/test/stationFixture';
 import { buildClosedDay } from '@forecount/offline-store/test/stationStore';
 import { screen } from '@testing-library/react-native';
@@ -29,25 +28,11 @@ function renderDetail(...edits: RecordEdit[]) {
   });
 }
 
-function buildPriceChange(
-  effectiveDate: string,
-  effectiveTime: string | null = null,
-) {
-  return buildUpsert('priceChange', {
-    stationId: STATION_ID,
-    productId: PRODUCT_ID,
-    currency: 'MAD',
-    unitPrice: '1250',
-    effectiveDate,
-    effectiveTime,
-  });
-}
-
 it.each([
   ['no price change', [], 0],
-  ['a scheduled change', [buildPriceChange(TODAY, '23:30')], 1],
-  ['an earlier change', [buildPriceChange(MONDAY)], 2],
-  ['a change earlier today', [buildPriceChange(TODAY, '00:30')], 1],
+  ['a scheduled change', [buildPriceChange('1250', TODAY, '23:30')], 1],
+  ['an earlier change', [buildPriceChange('1250', MONDAY)], 2],
+  ['a change earlier today', [buildPriceChange('1250', TODAY, '00:30')], 1],
 ])(
   'applies an edited price after %s',
   async (_description, edits, expectedChangeCount) => {
@@ -104,8 +89,8 @@ it('schedules a price for the whole day after its time is cleared', async () => 
 
 it('cancels only a future price change', async () => {
   const app = await renderDetail(
-    buildPriceChange(MONDAY),
-    buildPriceChange('2027-01-15'),
+    buildPriceChange('1250', MONDAY),
+    buildPriceChange('1250', '2027-01-15'),
   );
 
   await pressButton(/Price changes/);

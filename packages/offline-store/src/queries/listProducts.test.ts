@@ -3,13 +3,12 @@ import {
   buildDeletion,
   buildDraft,
   buildNozzle,
+  buildPriceChange,
   buildProduct,
   buildReading,
   buildReceipt,
   buildSale,
-  buildUpsert,
   MONDAY,
-  PRODUCT_ID,
   STATION_ID,
   TUESDAY,
   WEDNESDAY,
@@ -22,21 +21,6 @@ import { listProducts } from './listProducts';
 async function listProductsAfter(...edits: RecordEdit[]) {
   const { store } = await openStationStore(...edits);
   return store.read(listProducts, STATION_ID, TUESDAY);
-}
-
-function buildPriceChange(
-  unitPrice: string,
-  effectiveDate: string,
-  effectiveTime: string | null = null,
-) {
-  return buildUpsert('priceChange', {
-    stationId: STATION_ID,
-    productId: PRODUCT_ID,
-    currency: 'MAD',
-    unitPrice,
-    effectiveDate,
-    effectiveTime,
-  });
 }
 
 it('sorts accented and numbered names in natural order', async () => {

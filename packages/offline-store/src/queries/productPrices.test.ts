@@ -1,6 +1,6 @@
 import {
   buildDeletion,
-  buildUpsert,
+  buildPriceChange,
   PRODUCT_ID,
   STATION_ID,
 } from '@forecount/domain/test/stationFixture';
@@ -8,21 +8,6 @@ import { expect, it } from 'vitest';
 
 import { openStationStore } from '../../test/stationStore';
 import { listCurrentPriceChanges, listPriceHistory } from './productPrices';
-
-function buildPriceChange(
-  unitPrice: string,
-  effectiveDate: string,
-  effectiveTime: string | null = null,
-) {
-  return buildUpsert('priceChange', {
-    stationId: STATION_ID,
-    productId: PRODUCT_ID,
-    currency: 'MAD',
-    unitPrice,
-    effectiveDate,
-    effectiveTime,
-  });
-}
 
 function openPricedStore() {
   const cancelledChange = buildPriceChange('9', '2027-01-07');
