@@ -2,7 +2,7 @@ import type { ProductCategory } from '@forecount/domain';
 import { type IconName, IconTile } from '@forecount/ui';
 import type { ReactNode } from 'react';
 
-export const PRODUCT_CATEGORY_ICONS: Record<ProductCategory, IconName> = {
+const PRODUCT_CATEGORY_ICONS: Record<ProductCategory, IconName> = {
   fuel: 'gas-station-outline',
   lubricant: 'oil',
   gas: 'propane-tank-outline',

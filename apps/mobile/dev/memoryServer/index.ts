@@ -1,7 +1,1 @@
-export {
-  MemoryServer,
-  SERVER_MODES,
-  SLOW_RESPONSE_DELAY_MS,
-  type ServerMode,
-} from './MemoryServer';
-export type { Identity, MemoryServerOptions } from './ServerState';
+export { MemoryServer, SERVER_MODES, type ServerMode } from './MemoryServer';

@@ -59,11 +59,7 @@ const conflictingEditSchema = z.object({
 });
 export type ConflictingEdit = z.infer<typeof conflictingEditSchema>;
 
-export const LATE_ENTRY_CAUSES = [
-  'balance_closed',
-  'membership_removed',
-] as const;
-export type LateEntryCause = (typeof LATE_ENTRY_CAUSES)[number];
+const LATE_ENTRY_CAUSES = ['balance_closed', 'membership_removed'] as const;
 
 export const balanceEventSchema = z.object({
   ...recordMetadataShape,

@@ -1,5 +1,5 @@
 /** Entities whose records always belong to one balance. */
-export const BALANCE_LINE_ENTITIES = [
+const BALANCE_LINE_ENTITIES = [
   'saleLine',
   'stockLine',
   'meterReading',
@@ -38,7 +38,6 @@ export const ENTITIES = [
   ...PUSH_ENTITIES,
 ] as const;
 
-export type BalanceLineEntity = (typeof BALANCE_LINE_ENTITIES)[number];
 export type BalanceContentEntity = (typeof BALANCE_CONTENT_ENTITIES)[number];
 export type PushEntity = (typeof PUSH_ENTITIES)[number];
 export type Entity = (typeof ENTITIES)[number];
