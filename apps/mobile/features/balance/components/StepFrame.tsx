@@ -31,7 +31,7 @@ interface StepFooterProps {
 interface StepFrameProps extends StepFooterProps {
   title: string;
   subtitle: string;
-  /** Beside the title. Without one they scroll, so a ProductList takes them too. */
+  /** Beside the title. Without one they scroll, so a StepProductList takes them too. */
   controls?: ReactNode;
   scroll?: boolean;
   children: ReactNode;

@@ -2,7 +2,7 @@ import { ConfirmDialog, ScrollArea, SummaryLayout } from '@forecount/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProductList } from '../components/ProductList';
+import { StepProductList } from '../components/StepProductList';
 import { StepFrame } from '../components/StepFrame';
 import { StepGuard } from '../components/StepGuard';
 import { hasInput } from '../draft/draftEntries';
@@ -129,7 +129,7 @@ function SalesStep(): ReactNode {
         fill
         summary={hasSummaryColumn && <ScrollArea>{totalsCard}</ScrollArea>}
       >
-        <ProductList
+        <StepProductList
           state={list}
           controls={controls}
           columns={columns}

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StockReceiptSheet } from '@/features/products/components/StockReceiptSheet';
 
-import { ProductList } from '../components/ProductList';
+import { StepProductList } from '../components/StepProductList';
 import { StepFrame } from '../components/StepFrame';
 import { StepGuard } from '../components/StepGuard';
 import { useDraft } from '../draft/useDraft';
@@ -107,7 +107,7 @@ function StockStep(): ReactNode {
           detailCard && <ScrollArea>{detailCard}</ScrollArea>
         }
       >
-        <ProductList
+        <StepProductList
           state={list}
           controls={controls}
           columns={columns}

@@ -16,7 +16,7 @@ import { useStepLayout } from '../hooks/useStepLayout';
 /** Keeps the row after the last visible one mounted, so that Next can focus it. */
 const DRAW_DISTANCE = 500;
 
-interface ProductListProps<Item extends ProductItem> {
+interface StepProductListProps<Item extends ProductItem> {
   state: ProductListState<Item>;
   columns: readonly TableColumn[];
   renderItem: (item: Item) => ReactNode;
@@ -28,7 +28,7 @@ interface ProductListProps<Item extends ProductItem> {
   emptyState?: ReactElement;
 }
 
-export function ProductList<Item extends ProductItem>({
+export function StepProductList<Item extends ProductItem>({
   state: { listItems, isLong, searchText, setSearchText, setList, onScroll },
   columns,
   renderItem,
@@ -36,7 +36,7 @@ export function ProductList<Item extends ProductItem>({
   header,
   footer,
   emptyState,
-}: ProductListProps<Item>): ReactNode {
+}: StepProductListProps<Item>): ReactNode {
   const { t } = useTranslation(['balance', 'common']);
   const { hasTable, hasTitle } = useStepLayout();
   const syncNow = useSyncNow();
