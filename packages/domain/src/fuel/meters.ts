@@ -52,16 +52,19 @@ export function calculateMeterVolume({
   return normalizeDecimal(dispensedVolume.minus(testReturnVolume));
 }
 
+/** The fields of a reading that determine its volume. */
+export type MeterFields = Pick<
+  MeterReadingValues,
+  | 'reading'
+  | 'testReturnVolume'
+  | 'meterModulus'
+  | 'replacedMeterReading'
+  | 'newMeterReading'
+>;
+
 /** Returns the volume sold since openingReading, across a rollover or a meter replacement. */
 export function calculateSegmentVolume(
-  reading: Pick<
-    MeterReadingValues,
-    | 'reading'
-    | 'testReturnVolume'
-    | 'meterModulus'
-    | 'replacedMeterReading'
-    | 'newMeterReading'
-  >,
+  reading: MeterFields,
   openingReading: string,
 ): string {
   const {

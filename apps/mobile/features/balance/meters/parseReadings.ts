@@ -4,7 +4,7 @@ import {
   getMeterModulus,
   listChangedEdits,
   MAX_AMOUNT,
-  type MeterReadingValues,
+  type MeterFields,
   type RecordEdit,
 } from '@forecount/domain';
 import Big from 'big.js';
@@ -17,15 +17,6 @@ import {
 import type { Wizard } from '../hooks/useWizard';
 import type { InputContext } from '../models/inputContext';
 import type { MeterRow, MeterValues, NozzleGroup } from './meterRows';
-
-type MeterFields = Pick<
-  MeterReadingValues,
-  | 'reading'
-  | 'testReturnVolume'
-  | 'meterModulus'
-  | 'replacedMeterReading'
-  | 'newMeterReading'
->;
 
 export type MeterErrors = Partial<Record<keyof MeterValues, string>>;
 
