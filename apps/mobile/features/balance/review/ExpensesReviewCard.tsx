@@ -2,9 +2,9 @@ import { KeyValueRow, ListGroup } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExpandableRows } from '@/components/ExpandableRows';
 import { joinLabels } from '@/formatting/joinLabels';
 
-import { PagedRows } from '../components/PagedRows';
 import { useWizard } from '../hooks/useWizard';
 
 export function ExpensesReviewCard(): ReactNode {
@@ -24,9 +24,8 @@ export function ExpensesReviewCard(): ReactNode {
       {detail.expenses.length === 0 ? (
         <KeyValueRow padded label={t('expenses.emptyTitle')} value={null} />
       ) : (
-        <PagedRows
-          items={detail.expenses}
-          renderItem={({ id, note, category, amount }) => (
+        <ExpandableRows initialLength="long">
+          {detail.expenses.map(({ id, note, category, amount }) => (
             <KeyValueRow
               key={id}
               padded
@@ -36,8 +35,8 @@ export function ExpensesReviewCard(): ReactNode {
               )}
               value={formatters.formatAmount(amount, currency)}
             />
-          )}
-        />
+          ))}
+        </ExpandableRows>
       )}
     </ListGroup>
   );

@@ -3,11 +3,11 @@ import { Badge, ListGroup, ListRow, Row } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExpandableRows } from '@/components/ExpandableRows';
 import { ProductIcon } from '@/components/ProductIcon';
 import { joinLabels } from '@/formatting/joinLabels';
 import { useUserName } from '@/workspace/useUserName';
 
-import { PagedRows } from '../components/PagedRows';
 import { useWizard } from '../hooks/useWizard';
 
 /** Lists the lines sold at another price, and identical lines from two authors. */
@@ -56,9 +56,8 @@ export function MarkedSalesCard(): ReactNode {
         },
       }}
     >
-      <PagedRows
-        items={markedLines}
-        renderItem={({ line, product, isDuplicate, hasOtherPrice }) => (
+      <ExpandableRows initialLength="long">
+        {markedLines.map(({ line, product, isDuplicate, hasOtherPrice }) => (
           <ListRow
             key={line.id}
             leading={<ProductIcon category={product.category} />}
@@ -87,8 +86,8 @@ export function MarkedSalesCard(): ReactNode {
               </Row>
             }
           />
-        )}
-      />
+        ))}
+      </ExpandableRows>
     </ListGroup>
   );
 }

@@ -2,11 +2,11 @@ import { KeyValueRow, ListGroup, ListRow } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExpandableRows } from '@/components/ExpandableRows';
 import { ProductIcon } from '@/components/ProductIcon';
 import { VarianceBadge } from '@/components/VarianceBadge';
 import { joinLabels } from '@/formatting/joinLabels';
 
-import { PagedRows } from '../components/PagedRows';
 import { useWizard } from '../hooks/useWizard';
 import { listStockedProducts } from '../stock/stockRows';
 
@@ -47,9 +47,8 @@ export function StockReviewCard(): ReactNode {
       }}
     >
       {differingLines.length > 0 && (
-        <PagedRows
-          items={differingLines}
-          renderItem={({ product, figures }) => (
+        <ExpandableRows initialLength="long">
+          {differingLines.map(({ product, figures }) => (
             <ListRow
               key={product.id}
               leading={<ProductIcon category={product.category} />}
@@ -65,8 +64,8 @@ export function StockReviewCard(): ReactNode {
                 />
               }
             />
-          )}
-        />
+          ))}
+        </ExpandableRows>
       )}
       {note !== '' && <KeyValueRow padded label={note} value={null} />}
     </ListGroup>

@@ -15,12 +15,12 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExpandableRows } from '@/components/ExpandableRows';
 import { CashMovementsCard } from '@/features/cash/components/CashMovementsCard';
 import { CustomerPaymentsCard } from '@/features/cash/components/CustomerPaymentsCard';
 import { ExpenseRow } from '@/features/expenses/components/ExpenseRow';
 import { ExpenseSheet } from '@/features/expenses/components/ExpenseSheet';
 
-import { PagedRows } from '../components/PagedRows';
 import { StepFrame } from '../components/StepFrame';
 import { StepGuard } from '../components/StepGuard';
 import { useDraft } from '../draft/useDraft';
@@ -95,17 +95,16 @@ function ExpensesStep(): ReactNode {
         ) : (
           <>
             <ListGroup>
-              <PagedRows
-                items={expenses}
-                renderItem={(expense) => (
+              <ExpandableRows initialLength="long">
+                {expenses.map((expense) => (
                   <ExpenseRow
                     key={expense.id}
                     expense={expense}
                     currency={station.currency}
                     onPress={() => setExpenseSheet({ expense })}
                   />
-                )}
-              />
+                ))}
+              </ExpandableRows>
             </ListGroup>
             <Row>
               <Button variant="tinted" {...addAction} />

@@ -2,10 +2,10 @@ import type { StockReceipt } from '@forecount/domain';
 import { ListGroup, ListRow } from '@forecount/ui';
 import type { ReactNode } from 'react';
 
+import { ExpandableRows } from '@/components/ExpandableRows';
 import { joinLabels } from '@/formatting/joinLabels';
 import { useFormatters } from '@/formatting/useFormatters';
 
-import { PagedRows } from '../components/PagedRows';
 import { useWizard } from '../hooks/useWizard';
 
 /** The receipts that make up the day's received quantities. */
@@ -37,7 +37,9 @@ export function StockReceipts({
   }
   return (
     <ListGroup title={inputContext.t('stock.receipts')}>
-      <PagedRows items={detail.stockReceipts} renderItem={renderReceipt} />
+      <ExpandableRows initialLength="long">
+        {detail.stockReceipts.map(renderReceipt)}
+      </ExpandableRows>
     </ListGroup>
   );
 }
