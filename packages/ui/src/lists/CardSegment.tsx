@@ -32,14 +32,10 @@ export function CardSegment({
         isLast && styles.last,
       ]}
     >
-      {isFirst && Boolean(header) && (
-        <>
-          {header}
-          <Divider />
-        </>
-      )}
+      {isFirst && header}
+      {/* Above the row, because FlashList lets the next cell overlap by up to one pixel. */}
+      {(!isFirst || Boolean(header)) && <Divider />}
       {children}
-      {!isLast && <Divider />}
     </View>
   );
 }
