@@ -22,6 +22,8 @@ export function KeyboardScrollView(props: KeyboardScrollViewProps): ReactNode {
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + CARET_OFFSET}
       keyboardShouldPersistTaps="handled"
+      // Lets a hardware keyboard scroll content that has no control.
+      tabIndex={0}
       {...props}
     />
   );
