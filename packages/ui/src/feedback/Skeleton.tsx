@@ -8,8 +8,8 @@ import { useLabels } from '../theme/labels';
 import { useTheme } from '../theme/ThemeProvider';
 
 interface SkeletonProps {
-  /** The shape of the content that is loading: list rows or stat cards. */
-  variant?: 'rows' | 'cards';
+  /** The shape of the content that is loading: rows in a card, rows without one, or stat cards. */
+  variant?: 'rows' | 'plain' | 'cards';
   count?: number;
 }
 
@@ -19,15 +19,16 @@ export function Skeleton({
 }: SkeletonProps): ReactNode {
   const labels = useLabels();
   const indexes = Array.from({ length: count }, (_, index) => index);
+  const RowContainer = variant === 'plain' ? Column : Card;
 
   return (
     <View accessible role="progressbar" aria-label={labels.loading} aria-busy>
-      {variant === 'rows' ? (
-        <Card gap="xl">
+      {variant !== 'cards' ? (
+        <RowContainer gap="xl">
           {indexes.map((index) => (
             <SkeletonRow key={index} />
           ))}
-        </Card>
+        </RowContainer>
       ) : (
         <Grid>
           {indexes.map((index) => (

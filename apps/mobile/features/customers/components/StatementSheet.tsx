@@ -81,7 +81,10 @@ export function StatementSheet({
           onChange={setDateRange}
         />
       </Row>
-      <QueryBoundary query={query} skeleton={<Skeleton count={3} />}>
+      <QueryBoundary
+        query={query}
+        skeleton={<Skeleton variant="plain" count={3} />}
+      >
         {(data) =>
           data && (
             <StatementTotals statement={data} currency={station.currency} />

@@ -1,5 +1,5 @@
 import type { Balance } from '@forecount/domain';
-import { Card, Divider, ScrollArea, useGutters } from '@forecount/ui';
+import { Card, Divider, ScrollArea, Skeleton, useGutters } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,7 +37,10 @@ export function DetailPane({
       testID="balance-detail"
       style={{ flex: 1, marginBottom: gutters.page + insets.bottom }}
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary
+        query={query}
+        skeleton={<Skeleton variant="plain" count={6} />}
+      >
         {(day) => (
           <>
             <DayHeader day={day} onSelectDate={onSelectDate} />

@@ -108,7 +108,10 @@ export function PriceHistory({
   return (
     <Column gap="xs">
       <SectionHeader title={t('prices.history')} />
-      <QueryBoundary query={query} skeleton={<Skeleton count={1} />}>
+      <QueryBoundary
+        query={query}
+        skeleton={<Skeleton variant="plain" count={1} />}
+      >
         {(changes) => (
           <DividedRows>
             {changes.map(renderChange)}

@@ -25,7 +25,7 @@ export function InvitesGroup({
 
   return (
     <ListGroup title={t('invites.title')}>
-      {query.isPending && <Skeleton count={1} />}
+      {query.isPending && <Skeleton variant="plain" count={1} />}
       {query.isLoadingError && (
         <ListRow
           icon="refresh"
