@@ -7,6 +7,8 @@ import {
   BarListRow,
   Card,
   Figure,
+  KeyValueColumn,
+  Row,
   Skeleton,
   useWidthClass,
 } from '@forecount/ui';
@@ -32,7 +34,7 @@ export function ExpenseSummaryCard({
 }: ExpenseSummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDateRange } = useFormatters();
-  const isExpanded = useWidthClass() === 'expanded';
+  const widthClass = useWidthClass();
   const periodFilter = {
     ...filter,
     dateRange: filter.dateRange ?? getPresetRange('last30Days', today),
@@ -49,13 +51,26 @@ export function ExpenseSummaryCard({
 
   return (
     <Card testID="expense-summary" title={title}>
-      <QueryBoundary query={query} skeleton={<Skeleton count={1} />}>
+      <QueryBoundary
+        query={query}
+        skeleton={<Skeleton variant="plain" count={1} />}
+      >
         {(categoryTotals) => {
           const total = calculateTotal(categoryTotals);
           return (
             <>
-              <Figure value={formatAmount(total, currency)} unit={currency} />
-              {isExpanded &&
+              <Row gap="lg" justify="space-between" wrap>
+                <Figure value={formatAmount(total, currency)} unit={currency} />
+                {widthClass === 'medium' &&
+                  categoryTotals.map(({ category, amount }) => (
+                    <KeyValueColumn
+                      key={category}
+                      label={t(`expenseCategories.${category}`)}
+                      value={formatAmount(amount, currency)}
+                    />
+                  ))}
+              </Row>
+              {widthClass === 'expanded' &&
                 categoryTotals.map(({ category, amount }) => (
                   <BarListRow
                     key={category}

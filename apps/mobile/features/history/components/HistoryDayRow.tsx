@@ -1,8 +1,9 @@
 import { calculateNetResult } from '@forecount/domain';
 import type { HistoryRow } from '@forecount/offline-store';
-import { Icon, ListRow, Row, Text } from '@forecount/ui';
+import { Column, Icon, ListRow, Row, Text, useWidthClass } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   BalanceStatusBadge,
@@ -19,6 +20,23 @@ interface HistoryDayRowProps {
   onPress: () => void;
 }
 
+function TotalColumn({
+  label,
+  value,
+}: {
+  label: string;
+  value: string;
+}): ReactNode {
+  return (
+    <Column align="flex-end" style={styles.column}>
+      <Text variant="caption" tone="secondary">
+        {label}
+      </Text>
+      <Text tabular>{value}</Text>
+    </Column>
+  );
+}
+
 export function HistoryDayRow({
   date,
   row,
@@ -27,7 +45,9 @@ export function HistoryDayRow({
   onPress,
 }: HistoryDayRowProps): ReactNode {
   const { t } = useTranslation(['history', 'common']);
-  const { formatDateTitle, formatCurrency } = useFormatters();
+  const { formatAmount, formatDateTitle, formatCurrency } = useFormatters();
+  // Only a medium window gives the list more than a phone's width.
+  const isWide = useWidthClass() === 'medium';
   const title = formatDateTitle(date, 'short');
   const subtitle = row
     ? formatCurrency(calculateNetResult(row.totals), currency)
@@ -50,9 +70,23 @@ export function HistoryDayRow({
         </Text>
       }
       trailing={
-        <Row gap="sm">
-          {isFlagged && <Icon name="alert-outline" tone="negative" />}
-          <BalanceStatusBadge balance={row?.balance} />
+        <Row gap="lg">
+          {isWide && row && (
+            <>
+              <TotalColumn
+                label={t('common:balanceSteps.sales')}
+                value={formatAmount(row.totals.totalSales, currency)}
+              />
+              <TotalColumn
+                label={t('common:balanceSteps.expenses')}
+                value={formatAmount(row.totals.totalExpenses, currency)}
+              />
+            </>
+          )}
+          <Row gap="sm" justify="flex-end" style={isWide && styles.column}>
+            {isFlagged && <Icon name="alert-outline" tone="negative" />}
+            <BalanceStatusBadge balance={row?.balance} />
+          </Row>
         </Row>
       }
       selected={selected}
@@ -60,3 +94,5 @@ export function HistoryDayRow({
     />
   );
 }
+
+const styles = StyleSheet.create({ column: { minWidth: 116 } });

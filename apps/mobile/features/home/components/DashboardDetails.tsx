@@ -72,7 +72,7 @@ export function DashboardDetails({
     );
   }
   return (
-    <Column style={{ gap }}>
+    <Column style={{ gap, flexGrow: 1 }}>
       {trendCard}
       <Grid minColumnWidth={280}>
         {lowStockCard}

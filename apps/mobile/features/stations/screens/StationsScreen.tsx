@@ -2,8 +2,10 @@ import {
   Button,
   IconButton,
   List,
+  ScrollArea,
   Skeleton,
   StateMessage,
+  useGutters,
   useWidthClass,
 } from '@forecount/ui';
 import { useState, type ReactNode } from 'react';
@@ -45,6 +47,7 @@ export function StationsScreen(): ReactNode {
 function StationList(): ReactNode {
   const { t } = useTranslation(['stations', 'common']);
   const AddButton = useWidthClass() === 'compact' ? IconButton : Button;
+  const gutters = useGutters();
   const syncNow = useSyncNow();
   const isDataComplete = useIsDataComplete();
   const query = useStationOverviews();
@@ -76,29 +79,37 @@ function StationList(): ReactNode {
       }
     >
       <QueryBoundary query={query} skeleton={<Skeleton variant="cards" />}>
-        {(data) => (
-          <List
-            appearance="spaced"
-            data={data}
-            keyExtractor={({ station }) => station.id}
-            onRefresh={syncNow}
-            renderItem={({ item }) => (
-              <StationCard
-                overview={item}
-                onEdit={() => setEditedStationId(item.station.id)}
-              />
-            )}
-            ListEmptyComponent={
+        {(data) =>
+          data.length === 0 ? (
+            <ScrollArea
+              contentStyle={{ paddingBottom: gutters.page }}
+              onRefresh={syncNow}
+            >
               <StateMessage
                 icon="gas-station-outline"
                 title={t('empty.title')}
                 message={t('empty.message')}
                 action={addAction}
               />
-            }
-            ListFooterComponent={<ArchivedStations />}
-          />
-        )}
+              <ArchivedStations />
+            </ScrollArea>
+          ) : (
+            <List
+              appearance="spaced"
+              data={data}
+              keyExtractor={({ station }) => station.id}
+              onRefresh={syncNow}
+              renderItem={({ item }) => (
+                <StationCard
+                  overview={item}
+                  onEdit={() => setEditedStationId(item.station.id)}
+                />
+              )}
+
+              ListFooterComponent={<ArchivedStations />}
+            />
+          )
+        }
       </QueryBoundary>
       {isAdding && <StationSheet onClose={() => setIsAdding(false)} />}
       {editedStation && (
