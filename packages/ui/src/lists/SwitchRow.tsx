@@ -14,6 +14,8 @@ export interface SwitchRowProps {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
+  /** Puts the switch first and hint beside label, for a filter outside a card. */
+  inline?: boolean;
 }
 
 export function SwitchRow({
@@ -22,19 +24,20 @@ export function SwitchRow({
   value,
   onChange,
   disabled,
+  inline = false,
 }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
 
   return (
-    <Row gap="md">
+    <Row gap="md" style={inline && styles.inlineRow}>
       <Pressable
         accessible={false}
         tabIndex={-1}
         disabled={disabled}
         onPress={() => onChange(!value)}
-        style={styles.texts}
+        style={inline ? styles.inlineTexts : styles.texts}
       >
-        <Text variant="bodyStrong">{label}</Text>
+        <Text variant={inline ? 'smallStrong' : 'bodyStrong'}>{label}</Text>
         <TextSlot variant="small" tone="secondary">
           {hint}
         </TextSlot>
@@ -57,6 +60,20 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     minHeight: sizes.input,
+    paddingVertical: spacing.sm,
+  },
+  inlineRow: {
+    flexDirection: 'row-reverse',
+    marginVertical: -spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  inlineTexts: {
+    alignContent: 'center',
+    columnGap: spacing.md,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },
   control: { alignSelf: 'center' },

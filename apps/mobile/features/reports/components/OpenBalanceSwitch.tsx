@@ -1,4 +1,4 @@
-import { ListGroup, SwitchRow } from '@forecount/ui';
+import { SwitchRow } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,13 +19,12 @@ export function OpenBalanceSwitch({
     { count },
   );
   return (
-    <ListGroup>
-      <SwitchRow
-        label={t('openBalances.closedOnly')}
-        hint={count === 0 ? t('openBalances.none') : hint}
-        value={isClosedOnly}
-        onChange={onChange}
-      />
-    </ListGroup>
+    <SwitchRow
+      inline
+      label={t('openBalances.closedOnly')}
+      hint={count === 0 ? t('openBalances.none') : hint}
+      value={isClosedOnly}
+      onChange={onChange}
+    />
   );
 }

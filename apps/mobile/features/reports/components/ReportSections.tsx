@@ -19,6 +19,7 @@ import { CashDifferenceCard } from './CashDifferenceCard';
 import { CashReportSections } from './CashReportSections';
 import { CurrencyCard } from './CurrencyCard';
 import { MarginCard } from './MarginCard';
+import { hasUnevenHeights } from './PreviewCard';
 import { StationComparisonCard } from './StationComparisonCard';
 import { TrendCard } from './TrendCard';
 import { VarianceCard } from './VarianceCard';
@@ -55,6 +56,11 @@ export function ReportSections({
   if (!report) {
     return null;
   }
+  const productRows = rankProducts(report);
+  const expenseRows = rankByKey(report.expensesByCategory, (category) =>
+    t(`expenseCategories.${category}`),
+  );
+
   return (
     <Column style={{ gap: gutters.section }}>
       <Grid minColumnWidth={MIN_CARD_WIDTH}>
@@ -76,18 +82,19 @@ export function ReportSections({
         ))}
       </Grid>
       {children}
-      <Grid minColumnWidth={MIN_CARD_WIDTH}>
+      <Grid
+        minColumnWidth={MIN_CARD_WIDTH}
+        stacked={hasUnevenHeights(productRows.length, expenseRows.length)}
+      >
         <BreakdownCard
           report={report}
           breakdown="salesByProduct"
-          rows={rankProducts(report)}
+          rows={productRows}
         />
         <BreakdownCard
           report={report}
           breakdown="expensesByCategory"
-          rows={rankByKey(report.expensesByCategory, (category) =>
-            t(`expenseCategories.${category}`),
-          )}
+          rows={expenseRows}
         />
       </Grid>
       <TrendCard report={report} />
