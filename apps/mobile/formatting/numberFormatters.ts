@@ -119,7 +119,7 @@ export function createNumberFormatters(
     },
     formatUnitPrice(unitPrice, currency, unit) {
       const price = formatCurrency(unitPrice, currency);
-      return unit ? `${price} / ${unit}` : price;
+      return unit ? [price, '/', unit].join(NO_BREAK_SPACE) : price;
     },
     formatQuantity: (quantity, unit) =>
       formatDecimal(quantity) +
