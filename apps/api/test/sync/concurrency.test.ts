@@ -64,6 +64,19 @@ it('skips no record when a device pulls during concurrent pushes', async () => {
   expect(pulledIds.sort()).toEqual(expenses.map(({ recordId }) => recordId));
 });
 
+it('answers a pull while more pushes wait than the pool has connections', async () => {
+  const { pushes, expenses } = await holdCounterLock(async () => {
+    const pushes = Array.from({ length: 30 }, () =>
+      fixture.saveEdits([buildExpense(TODAY)]),
+    );
+    await waitForBlockedRequest();
+    return { pushes, expenses: await fixture.pullRecords('expense') };
+  });
+  await Promise.all(pushes);
+
+  expect(expenses).toEqual([]);
+});
+
 it('applies once a request that is delivered several times at once', async () => {
   const op = fixture.buildOp(buildExpense(TODAY));
 

@@ -14,6 +14,7 @@ import { requireRetainedMembership } from '../memberships/access';
 import { recordPhotoAttachments } from '../receipts/photoAttachments';
 import { encodeCursorSuffix } from './cursor';
 import { recordEntities } from './entities';
+import { queuePush } from './pushQueue';
 import { findOpResults, storeOpResults } from './storage/opResults';
 import {
   getLastCommitId,
@@ -104,13 +105,11 @@ async function processNewOps(
   return outcome.results;
 }
 
-export async function pushOps(
+async function commitPush(
   { dataSource, getCurrentTime, userId }: SyncContext,
   { organisationId, sentAt, ops }: PushRequest,
+  serverTime: Date,
 ): Promise<PushResponse> {
-  // Read before the lock, or the wait would count as a clock difference.
-  const serverTime = getCurrentTime();
-
   const { status, results, commitId } = await runOrganisationTransaction(
     dataSource.manager,
     organisationId,
@@ -149,4 +148,15 @@ export async function pushOps(
     cursorSuffix: encodeCursorSuffix(commitId),
     serverTime: getCurrentTime().toISOString(),
   };
+}
+
+export function pushOps(
+  context: SyncContext,
+  request: PushRequest,
+): Promise<PushResponse> {
+  // Read before the queue and the lock, or the wait would count as a clock difference.
+  const serverTime = context.getCurrentTime();
+  return queuePush(context.dataSource, () =>
+    commitPush(context, request, serverTime),
+  );
 }
