@@ -24,7 +24,6 @@ export * from './queries/getOwnMembership';
 export * from './queries/getRecord';
 export * from './queries/listBalanceOverviews';
 export * from './queries/listOpenBalances';
-export * from './queries/listPriceChanges';
 export * from './queries/listProducts';
 export * from './queries/listStations';
 export * from './queries/listUserProfiles';

@@ -1,5 +1,6 @@
 import {
   PRODUCT_CATEGORIES,
+  sortPriceChanges,
   type Balance,
   type BalanceDetail,
   type Customer,
@@ -12,7 +13,7 @@ import {
 
 import { getBalanceDetail } from './getBalanceDetail';
 import { listOpenBalances } from './listOpenBalances';
-import { listPriceChanges } from './listPriceChanges';
+import { listCurrentPriceChanges } from './productPrices';
 import type { QueryContext } from './queryContext';
 import { sortByName } from './sortByName';
 
@@ -21,6 +22,7 @@ export interface BalanceWorksheet {
   detail: BalanceDetail;
   /** By category, then by name. */
   products: Product[];
+  /** The changes that decide the prices from this day on, oldest first. */
   priceChanges: PriceChange[];
   nozzles: Nozzle[];
   tanks: Tank[];
@@ -46,7 +48,9 @@ export async function getBalanceWorksheet(
     products: PRODUCT_CATEGORIES.flatMap((category) =>
       productsByName.filter((product) => product.category === category),
     ),
-    priceChanges: await listPriceChanges(context, stationId),
+    priceChanges: sortPriceChanges(
+      await listCurrentPriceChanges(context, stationId, date),
+    ),
     nozzles: sortByName(detail.nozzles),
     tanks: sortByName(await context.reader.findRecords('tank', filter)),
     customers: await context.reader.findRecords('customer', filter),

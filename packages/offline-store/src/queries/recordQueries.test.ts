@@ -10,15 +10,16 @@ import {
   PRODUCT_ID,
   STATION_ID,
   TUESDAY,
+  WEDNESDAY,
 } from '@forecount/domain/test/stationFixture';
 import { expect, it } from 'vitest';
 
 import {
   getBalanceDetail,
+  getBalanceWorksheet,
   getOrganisation,
   getOwnMembership,
   getRecord,
-  listPriceChanges,
   listStations,
   listUserProfiles,
 } from '..';
@@ -64,7 +65,7 @@ it('returns null for a deleted record', async () => {
   expect(await store.read(getRecord, 'expense', expense.recordId)).toBeNull();
 });
 
-it('lists price changes by effective date', async () => {
+it('leaves superseded price changes out of a worksheet', async () => {
   const fields = {
     stationId: STATION_ID,
     productId: PRODUCT_ID,
@@ -72,14 +73,20 @@ it('lists price changes by effective date', async () => {
     unitPrice: '1',
     effectiveTime: null,
   };
-  const edits = [TUESDAY, MONDAY].map((effectiveDate) =>
+  const edits = [WEDNESDAY, TUESDAY, MONDAY].map((effectiveDate) =>
     buildUpsert('priceChange', { ...fields, effectiveDate }),
   );
   const { store } = await openStationStore(...edits);
 
-  expect(await store.read(listPriceChanges, STATION_ID)).toMatchObject([
-    { effectiveDate: MONDAY },
+  const worksheet = await store.read(
+    getBalanceWorksheet,
+    STATION_ID,
+    WEDNESDAY,
+  );
+
+  expect(worksheet?.priceChanges).toMatchObject([
     { effectiveDate: TUESDAY },
+    { effectiveDate: WEDNESDAY },
   ]);
 });
 
