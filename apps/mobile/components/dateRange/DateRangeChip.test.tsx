@@ -5,11 +5,16 @@ import { useState } from 'react';
 import { renderApp, TODAY } from '@/test/renderApp';
 import { pressButton, selectDate, selectOption } from '@/test/userActions';
 
+import { Screen } from '@forecount/ui';
 import { DateRangeChip } from './DateRangeChip';
 
 function Filter() {
   const [range, setRange] = useState<DateRange | null>(null);
-  return <DateRangeChip value={range} today={TODAY} onChange={setRange} />;
+  return (
+    <Screen>
+      <DateRangeChip value={range} today={TODAY} onChange={setRange} />
+    </Screen>
+  );
 }
 
 beforeEach(() => renderApp({ component: Filter }));

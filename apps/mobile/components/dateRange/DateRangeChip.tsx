@@ -1,5 +1,5 @@
 import type { DateRange } from '@forecount/domain';
-import { Chip, type Option, OptionPicker } from '@forecount/ui';
+import { Chip, type Option, OptionPicker, useOpenSheet } from '@forecount/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,7 +32,8 @@ export function DateRangeChip({
 }: DateRangeChipProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
-  const [openSheet, setOpenSheet] = useState<'presets' | 'custom' | null>(null);
+  const openSheet = useOpenSheet();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const label = value ? formatDateRange(value) : t('dateRange.all');
   const options: Option<Choice>[] = [
     { value: 'all', label: t('dateRange.all') },
@@ -45,7 +46,14 @@ export function DateRangeChip({
 
   function selectChoice(choice: Choice): void {
     if (choice === 'custom') {
-      setOpenSheet('custom');
+      openSheet((onClose) => (
+        <CustomDateRangeSheet
+          initialRange={value ?? getPresetRange('thisMonth', today)}
+          today={today}
+          onChange={onChange}
+          onClose={onClose}
+        />
+      ));
     } else if (choice === 'all') {
       onClear?.();
     } else {
@@ -59,9 +67,9 @@ export function DateRangeChip({
         icon="calendar-blank-outline"
         label={label}
         aria-label={t('dateRange.label', { range: label })}
-        onPress={() => setOpenSheet('presets')}
+        onPress={() => setIsPickerOpen(true)}
       />
-      {openSheet === 'presets' && (
+      {isPickerOpen && (
         <OptionPicker
           title={t('dateRange.title')}
           options={options.filter(
@@ -70,15 +78,7 @@ export function DateRangeChip({
           searchable={false}
           value={value ? (findPreset(value, today) ?? 'custom') : 'all'}
           onChange={selectChoice}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
-      {openSheet === 'custom' && (
-        <CustomDateRangeSheet
-          initialRange={value ?? getPresetRange('thisMonth', today)}
-          today={today}
-          onChange={onChange}
-          onClose={() => setOpenSheet(null)}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>

@@ -3,6 +3,7 @@ import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { AsyncHandler } from '../controls/useAsyncHandler';
+import { SheetHost } from '../overlays/SheetHost';
 import { useTheme } from '../theme/ThemeProvider';
 import { useGutters } from '../theme/useGutters';
 import { FooterHeightContext } from './KeyboardScrollView';
@@ -72,18 +73,22 @@ export function Screen({
       }}
     >
       {topBar}
-      <FooterHeightContext value={hasFooter ? footerHeight : 0}>
-        {scroll ? (
-          <ScrollArea
-            onRefresh={onRefresh}
-            contentStyle={[columnStyle, { paddingTop, paddingBottom }]}
-          >
-            {content}
-          </ScrollArea>
-        ) : (
-          <View style={[columnStyle, { flex: 1, paddingTop }]}>{content}</View>
-        )}
-      </FooterHeightContext>
+      <SheetHost>
+        <FooterHeightContext value={hasFooter ? footerHeight : 0}>
+          {scroll ? (
+            <ScrollArea
+              onRefresh={onRefresh}
+              contentStyle={[columnStyle, { paddingTop, paddingBottom }]}
+            >
+              {content}
+            </ScrollArea>
+          ) : (
+            <View style={[columnStyle, { flex: 1, paddingTop }]}>
+              {content}
+            </View>
+          )}
+        </FooterHeightContext>
+      </SheetHost>
       {hasFooter && (
         <ScreenFooter onHeightChange={setFooterHeight}>
           <View style={columnStyle}>{footer}</View>

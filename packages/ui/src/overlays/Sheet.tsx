@@ -13,6 +13,7 @@ import { useLabels } from '../theme/labels';
 import { useGutters } from '../theme/useGutters';
 import { useWidthClass } from '../theme/useWidthClass';
 import { Overlay } from './Overlay';
+import { SheetHost } from './SheetHost';
 import { useWindowInsets } from './windowInsets';
 
 export interface SheetProps {
@@ -99,16 +100,18 @@ export function Sheet({
                 onPress={onClose}
               />
             </Row>
-            {scroll ? (
-              <ScrollArea
-                avoidKeyboard={false}
-                contentStyle={[styles.body, { paddingHorizontal }]}
-              >
-                {children}
-              </ScrollArea>
-            ) : (
-              <View style={styles.fill}>{children}</View>
-            )}
+            <SheetHost>
+              {scroll ? (
+                <ScrollArea
+                  avoidKeyboard={false}
+                  contentStyle={[styles.body, { paddingHorizontal }]}
+                >
+                  {children}
+                </ScrollArea>
+              ) : (
+                <View style={styles.fill}>{children}</View>
+              )}
+            </SheetHost>
             {Boolean(footer) && (
               <View
                 style={[

@@ -1,6 +1,6 @@
 import type { Customer } from '@forecount/domain';
-import { Text } from '@forecount/ui';
-import { useState, type ReactNode } from 'react';
+import { Text, useOpenSheet } from '@forecount/ui';
+import type { ReactNode } from 'react';
 
 import { CreditCustomerSheet } from '@/features/customers/components/CreditCustomerSheet';
 import { CreditLimitWarning } from '@/features/customers/components/CreditLimitWarning';
@@ -34,11 +34,26 @@ export function CreditCustomerLink({
   const { t } = model.context;
   const { detail, customers } = useWizard();
   const { updateRow } = useDraft();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const openSheet = useOpenSheet();
   const customer = customers.find(({ id }) => id === sale.customerId);
   const description = [customer?.name, sale.reference]
     .filter(Boolean)
     .join(' · ');
+
+  function chooseCustomer(): void {
+    openSheet((onClose) => (
+      <CreditCustomerSheet
+        station={detail.station}
+        amount={sale.amount || null}
+        value={sale}
+        savedSale={row.record}
+        onConfirm={({ customerId, reference }) =>
+          updateRow(row, { customerId: customerId ?? '', reference })
+        }
+        onClose={onClose}
+      />
+    ));
+  }
 
   if (
     isReadOnly ||
@@ -59,21 +74,9 @@ export function CreditCustomerLink({
         icon="account-outline"
         label={label}
         aria-label={`${label}, ${lineName}`}
-        onPress={() => setIsChoosing(true)}
+        onPress={chooseCustomer}
       />
       {customer && <UnsavedCreditWarning model={model} customer={customer} />}
-      {isChoosing && (
-        <CreditCustomerSheet
-          station={detail.station}
-          amount={sale.amount || null}
-          value={sale}
-          savedSale={row.record}
-          onConfirm={({ customerId, reference }) =>
-            updateRow(row, { customerId: customerId ?? '', reference })
-          }
-          onClose={() => setIsChoosing(false)}
-        />
-      )}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import {
   canEditEntry,
-  type CustomerPayment,
   getCalendarRange,
   groupItems,
   type Station,
@@ -9,7 +8,7 @@ import {
   type CustomerTransaction,
   listCustomerTransactions,
 } from '@forecount/offline-store';
-import { List, SectionHeader, StateMessage } from '@forecount/ui';
+import { List, SectionHeader, StateMessage, useOpenSheet } from '@forecount/ui';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -54,9 +53,7 @@ export function TransactionList({
   const member = useMember();
   const syncNow = useSyncNow();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const [editedPayment, setEditedPayment] = useState<CustomerPayment | null>(
-    null,
-  );
+  const openSheet = useOpenSheet();
   const query = useStoreQuery({
     queryKey: ['customerTransactions', customerId, limit],
     topics: TRANSACTION_TOPICS,
@@ -76,54 +73,51 @@ export function TransactionList({
       !isClosed &&
       canEditEntry(member, record)
     ) {
-      setEditedPayment(record);
+      openSheet((onClose) => (
+        <CustomerPaymentSheet
+          station={station}
+          date={record.date}
+          payment={record}
+          onClose={onClose}
+        />
+      ));
     } else {
       openBalanceDetail(station.id, record.date);
     }
   }
 
   return (
-    <>
-      <List<ListItem>
-        data={groupByMonth(transactions)}
-        keyExtractor={(item) =>
-          typeof item === 'string' ? item : item.record.id
-        }
-        isSectionHeader={(item) => typeof item === 'string'}
-        renderItem={({ item }) =>
-          typeof item === 'string' ? (
-            <SectionHeader title={formatDate(item, 'monthYear')} />
-          ) : (
-            <TransactionRow
-              transaction={item}
-              currency={station.currency}
-              onPress={() => openTransaction(item)}
+    <List<ListItem>
+      data={groupByMonth(transactions)}
+      keyExtractor={(item) =>
+        typeof item === 'string' ? item : item.record.id
+      }
+      isSectionHeader={(item) => typeof item === 'string'}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <SectionHeader title={formatDate(item, 'monthYear')} />
+        ) : (
+          <TransactionRow
+            transaction={item}
+            currency={station.currency}
+            onPress={() => openTransaction(item)}
+          />
+        )
+      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <QueryBoundary query={query}>
+          {() => (
+            <StateMessage
+              icon="swap-horizontal"
+              title={t('transactions.empty.title')}
+              message={t('transactions.empty.message')}
             />
-          )
-        }
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <QueryBoundary query={query}>
-            {() => (
-              <StateMessage
-                icon="swap-horizontal"
-                title={t('transactions.empty.title')}
-                message={t('transactions.empty.message')}
-              />
-            )}
-          </QueryBoundary>
-        }
-        onEndReached={hasMore ? () => setLimit(limit + PAGE_SIZE) : null}
-        onRefresh={syncNow}
-      />
-      {editedPayment && (
-        <CustomerPaymentSheet
-          station={station}
-          date={editedPayment.date}
-          payment={editedPayment}
-          onClose={() => setEditedPayment(null)}
-        />
-      )}
-    </>
+          )}
+        </QueryBoundary>
+      }
+      onEndReached={hasMore ? () => setLimit(limit + PAGE_SIZE) : null}
+      onRefresh={syncNow}
+    />
   );
 }

@@ -4,6 +4,7 @@ import {
   ChipRow,
   MultiOptionPicker,
   Row,
+  useOpenSheet,
   useWidthClass,
 } from '@forecount/ui';
 import { useState, type ReactNode } from 'react';
@@ -59,7 +60,18 @@ function PeriodChips({
   today,
 }: Omit<ReportFilterBarProps, 'allStations'>): ReactNode {
   const { t } = useTranslation('reports');
-  const [isEditingRange, setIsEditingRange] = useState(false);
+  const openSheet = useOpenSheet();
+
+  function editRange(): void {
+    openSheet((onClose) => (
+      <CustomDateRangeSheet
+        initialRange={selection.range}
+        today={today}
+        onChange={selectRange}
+        onClose={onClose}
+      />
+    ));
+  }
 
   return (
     <Row gap="sm" wrap style={{ flexShrink: 1 }}>
@@ -74,16 +86,8 @@ function PeriodChips({
       <Chip
         label={t('period.custom')}
         selected={selection.preset === null}
-        onPress={() => setIsEditingRange(true)}
+        onPress={editRange}
       />
-      {isEditingRange && (
-        <CustomDateRangeSheet
-          initialRange={selection.range}
-          today={today}
-          onChange={selectRange}
-          onClose={() => setIsEditingRange(false)}
-        />
-      )}
     </Row>
   );
 }
