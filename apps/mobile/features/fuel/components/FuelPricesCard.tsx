@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { PriceChangeSheet } from '@/features/products/components/PriceChangeSheet';
 import { usePriceLabels } from '@/features/products/hooks/usePriceLabels';
-import type { PricedProduct } from '@/features/products/hooks/useStationProducts';
+import type { ProductWithPrices } from '@/features/products/hooks/useStationProducts';
 import { useFormatters } from '@/formatting/useFormatters';
 
 interface FuelPricesCardProps {
   station: Station;
-  products: readonly PricedProduct[];
+  products: readonly ProductWithPrices[];
 }
 
 export function FuelPricesCard({

@@ -11,7 +11,7 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { StationGuard } from '@/components/StationGuard';
 import {
   useStationProducts,
-  type PricedProduct,
+  type ProductWithPrices,
 } from '@/features/products/hooks/useStationProducts';
 
 import { ArchivedEquipmentCard } from '../components/ArchivedEquipmentCard';
@@ -54,7 +54,7 @@ function StationFuel({ station }: { station: Station }): ReactNode {
 
 interface FuelCardsProps extends StationEquipment {
   station: Station;
-  products: readonly PricedProduct[];
+  products: readonly ProductWithPrices[];
 }
 
 function FuelCards({

@@ -22,7 +22,7 @@ import { useSaveEdits } from '@/workspace/useSaveEdits';
 
 import {
   useStationProducts,
-  type PricedProduct,
+  type ProductWithPrices,
 } from '../hooks/useStationProducts';
 import { buildProductCopy, listMissingProducts } from '../models/productCopy';
 
@@ -52,7 +52,7 @@ export function CopyProductsSheet({
   const { formatUnitPrice } = useFormatters();
   const priceSchema = useFieldSchemas().unitPrice(station.currency);
   const { saveEdits, errorMessage } = useSaveEdits();
-  const listRef = useRef<ListRef<PricedProduct>>(null);
+  const listRef = useRef<ListRef<ProductWithPrices>>(null);
   const [sourceId, setSourceId] = useState(initialSource.id);
   const source =
     sourceStations.find(({ id }) => id === sourceId) ?? initialSource;
@@ -110,7 +110,7 @@ export function CopyProductsSheet({
     name,
     unit,
     currentPrice,
-  }: PricedProduct): ReactNode {
+  }: ProductWithPrices): ReactNode {
     const isSelected = !excludedIds.includes(id);
     const priceText = priceTextById[id] ?? '';
     return (

@@ -9,13 +9,13 @@ import { useFieldSchemas } from '@/forms/useFieldSchemas';
 import { useBusinessDate } from '@/workspace/useBusinessDate';
 import { useSaveEdits } from '@/workspace/useSaveEdits';
 
-import type { PricedProduct } from '../hooks/useStationProducts';
+import type { ProductWithPrices } from '../hooks/useStationProducts';
 import { buildPriceChangeEdit } from '../models/priceEdits';
 import { PriceHistory } from './PriceHistory';
 
 interface PriceChangeSheetProps {
   station: Station;
-  product: PricedProduct;
+  product: ProductWithPrices;
   onClose: () => void;
 }
 

@@ -25,13 +25,13 @@ import { useStoreQuery } from '@/workspace/useStoreQuery';
 
 import { useLocalDateTime } from '../hooks/useLocalDateTime';
 import { usePriceLabels } from '../hooks/usePriceLabels';
-import type { PricedProduct } from '../hooks/useStationProducts';
+import type { ProductWithPrices } from '../hooks/useStationProducts';
 
 const PAGE_SIZE = 10;
 
 interface PriceHistoryProps {
   station: Station;
-  product: PricedProduct;
+  product: ProductWithPrices;
 }
 
 export function PriceHistory({

@@ -15,7 +15,7 @@ import { goBack } from '@/navigation/goBack';
 import { usePermission } from '@/workspace/useMember';
 import { useSaveEdits } from '@/workspace/useSaveEdits';
 
-import type { PricedProduct } from '../hooks/useStationProducts';
+import type { ProductWithPrices } from '../hooks/useStationProducts';
 import { buildProductUpdate } from '../models/productForm';
 import { ArchiveProductDialog } from './ArchiveProductDialog';
 import { PriceChangeSheet } from './PriceChangeSheet';
@@ -28,8 +28,8 @@ import { StockValuationSheet } from './StockValuationSheet';
 
 interface ProductDetailProps {
   station: Station;
-  product: PricedProduct;
-  stationProducts: readonly PricedProduct[];
+  product: ProductWithPrices;
+  stationProducts: readonly ProductWithPrices[];
   /** The product's active nozzles and tanks. */
   equipment: StationEquipment;
 }

@@ -16,7 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/formatting/useFormatters';
 
 import { usePriceLabels } from '../hooks/usePriceLabels';
-import type { PricedProduct } from '../hooks/useStationProducts';
+import type { ProductWithPrices } from '../hooks/useStationProducts';
 
 interface ProductFigure {
   label: string;
@@ -27,7 +27,7 @@ interface ProductFigure {
 }
 
 interface ProductFiguresProps {
-  product: PricedProduct;
+  product: ProductWithPrices;
   currency: string;
 }
 

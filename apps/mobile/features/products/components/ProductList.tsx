@@ -19,7 +19,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSyncNow } from '@/workspace/useSyncStatus';
 
-import type { PricedProduct } from '../hooks/useStationProducts';
+import type { ProductWithPrices } from '../hooks/useStationProducts';
 import {
   buildProductListItems,
   filterProducts,
@@ -30,7 +30,7 @@ import {
 import { ProductRow } from './ProductRow';
 
 interface ProductListProps {
-  products: readonly PricedProduct[];
+  products: readonly ProductWithPrices[];
   currency: string;
 }
 

@@ -16,10 +16,10 @@ import { ProductIcon } from '@/components/ProductIcon';
 import { useFormatters } from '@/formatting/useFormatters';
 
 import { usePriceLabels } from '../hooks/usePriceLabels';
-import type { PricedProduct } from '../hooks/useStationProducts';
+import type { ProductWithPrices } from '../hooks/useStationProducts';
 import { openProductDetail } from '../productRoutes';
 
-function StockLevel({ product }: { product: PricedProduct }): ReactNode {
+function StockLevel({ product }: { product: ProductWithPrices }): ReactNode {
   const { t } = useTranslation('products');
   const { formatQuantity } = useFormatters();
   const { stockOnHand, lowStockThreshold, unit, isLowStock } = product;
@@ -44,7 +44,7 @@ function StockLevel({ product }: { product: PricedProduct }): ReactNode {
 }
 
 interface ProductRowProps {
-  product: PricedProduct;
+  product: ProductWithPrices;
   currency: string;
   /** Absent in a compact window. */
   columns?: readonly TableColumn[];

@@ -23,7 +23,7 @@ import { useFieldSchemas } from '@/forms/useFieldSchemas';
 import { useBusinessDate } from '@/workspace/useBusinessDate';
 import { useSaveEdits } from '@/workspace/useSaveEdits';
 
-import type { PricedProduct } from '../hooks/useStationProducts';
+import type { ProductWithPrices } from '../hooks/useStationProducts';
 import { getImmediateEffectiveTime } from '../models/priceEdits';
 import {
   buildProductCreation,
@@ -35,7 +35,7 @@ import {
 interface ProductSheetProps {
   station: Station;
   /** Absent for a new product. */
-  product?: PricedProduct;
+  product?: ProductWithPrices;
   stationProducts: readonly Product[];
   /** Locks the category, because only a fuel has nozzles and tanks. */
   hasEquipment?: boolean;

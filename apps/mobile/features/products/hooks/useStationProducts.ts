@@ -17,7 +17,7 @@ import { useStoreQuery } from '@/workspace/useStoreQuery';
 
 import { useLocalDateTime } from './useLocalDateTime';
 
-export type PricedProduct = ProductOverview &
+export type ProductWithPrices = ProductOverview &
   PriceSchedule & {
     /** The changes from the last one before today on. */
     priceChanges: PriceChange[];
@@ -36,7 +36,7 @@ export const STOCK_ON_HAND_TOPICS: readonly ChangeTopic[] = [
 /** Reads the station's products, archived ones included, with the price of this minute. */
 export function useStationProducts(
   station: Station,
-): UseQueryResult<PricedProduct[]> {
+): UseQueryResult<ProductWithPrices[]> {
   const now = useLocalDateTime(station);
 
   return useStoreQuery({

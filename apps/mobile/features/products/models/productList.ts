@@ -1,20 +1,20 @@
 import { PRODUCT_CATEGORIES, type ProductCategory } from '@forecount/domain';
 import { matchesSearch } from '@forecount/ui';
 
-import type { PricedProduct } from '../hooks/useStationProducts';
+import type { ProductWithPrices } from '../hooks/useStationProducts';
 
 export const PRODUCT_FILTERS = ['active', 'lowStock', 'archived'] as const;
 export type ProductFilter = (typeof PRODUCT_FILTERS)[number];
 
 export type ProductListItem =
   | { type: 'category'; key: ProductCategory; productCount: number }
-  | { type: 'product'; key: string; product: PricedProduct };
+  | { type: 'product'; key: string; product: ProductWithPrices };
 
 export function filterProducts(
-  products: readonly PricedProduct[],
+  products: readonly ProductWithPrices[],
   filter: ProductFilter,
   searchText: string,
-): PricedProduct[] {
+): ProductWithPrices[] {
   return products.filter(
     (product) =>
       product.archived === (filter === 'archived') &&
@@ -24,7 +24,7 @@ export function filterProducts(
 }
 
 export function buildProductListItems(
-  products: readonly PricedProduct[],
+  products: readonly ProductWithPrices[],
 ): ProductListItem[] {
   return PRODUCT_CATEGORIES.flatMap((category): ProductListItem[] => {
     const items = products
