@@ -8,7 +8,7 @@ import { AccountSection } from '@/features/account/components/AccountSection';
 import { SyncSettingsSection } from '@/features/sync/components/SyncSettingsSection';
 import { useOrganisationName } from '@/workspace/useMember';
 
-import { PreferencesSection } from '../components/PreferencesSection';
+import { DeviceSection } from '../components/DeviceSection';
 
 const MIN_COLUMN_WIDTH = 400;
 
@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactNode {
       <Grid minColumnWidth={MIN_COLUMN_WIDTH}>
         <Column style={{ gap }}>
           <SyncSettingsSection />
-          <PreferencesSection />
+          <DeviceSection />
         </Column>
         <Column style={{ gap }}>
           <AccountSection />

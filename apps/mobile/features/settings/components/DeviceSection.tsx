@@ -10,7 +10,7 @@ import {
   usePreferences,
 } from '@/preferences/usePreferences';
 
-export function PreferencesSection(): ReactNode {
+export function DeviceSection(): ReactNode {
   const { t } = useTranslation('settings');
   const { language } = useLocale();
   const appearance = usePreferences((state) => state.appearance);
