@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { CreditCustomerSheet } from '@/features/customers/components/CreditCustomerSheet';
 import { CreditLimitWarning } from '@/features/customers/components/CreditLimitWarning';
+import { joinLabels } from '@/formatting/joinLabels';
 
 import { InlineLink } from '../components/InlineLink';
 import type { DraftRow } from '../draft/draftEntries';
@@ -36,9 +37,7 @@ export function CreditCustomerLink({
   const { updateRow } = useDraft();
   const openSheet = useOpenSheet();
   const customer = customers.find(({ id }) => id === sale.customerId);
-  const description = [customer?.name, sale.reference]
-    .filter(Boolean)
-    .join(' · ');
+  const description = joinLabels(customer?.name, sale.reference);
 
   function chooseCustomer(): void {
     openSheet((onClose) => (
