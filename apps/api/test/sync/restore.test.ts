@@ -9,6 +9,8 @@ import {
   type TestUser,
 } from '../support/testServer';
 import {
+  buildClose,
+  buildDraft,
   buildExpense,
   createSyncFixture,
   TODAY,
@@ -109,4 +111,16 @@ it('does not report a removal to a member who joined after the backup', async ()
   const { body } = await fixture.pullChanges(restoredUser).expect(403);
 
   expect(body.error.code).toBe('not_a_member');
+});
+
+it('reports the loss of a push that changed no record', async () => {
+  const steps = [1, 2, 3].map((step) => buildDraft(TODAY, step));
+  await fixture.saveEdits([...steps, buildClose(TODAY)]);
+  const restoredOwner = (await startBackupInstance())(fixture.owner);
+  await fixture.saveEdits(steps);
+  const { cursor } = await fixture.pullPage();
+
+  expect(await fixture.pullPage(restoredOwner, cursor)).toMatchObject({
+    resetReason: 'server_restored',
+  });
 });

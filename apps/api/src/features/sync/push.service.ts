@@ -72,7 +72,7 @@ async function listStationIds(
 
 /** Applies ops, or keeps them as late entries when their author has been removed. */
 async function processNewOps(
-  { manager, reader, writeRecords }: OrganisationTransaction,
+  { manager, reader, writeRecords, ensureCommit }: OrganisationTransaction,
   ops: readonly SyncOp[],
   pushContext: PushContext & { member: Membership },
 ): Promise<OpResult[]> {
@@ -97,11 +97,11 @@ async function processNewOps(
           }),
         };
   await writeRecords(outcome.changes);
-  await storeOpResults(
-    manager,
-    member.organisationId,
-    listFinalResults(state, ops, outcome),
-  );
+  const finalResults = listFinalResults(state, ops, outcome);
+  if (finalResults.length > 0) {
+    await storeOpResults(manager, member.organisationId, finalResults);
+    await ensureCommit();
+  }
   return outcome.results;
 }
 

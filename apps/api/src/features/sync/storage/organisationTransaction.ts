@@ -15,6 +15,8 @@ export interface OrganisationTransaction {
   reader: RecordReader;
   /** Upserts records with one statement per entity. An id may appear once per entity. */
   writeRecords: (batch: RecordBatch) => Promise<void>;
+  /** Adds a commit unless writeRecords did, so that devices detect the loss of other writes. */
+  ensureCommit: () => Promise<void>;
 }
 
 /** Returns the last change number, which is 0 before the organisation's first write. */
@@ -56,7 +58,11 @@ export function runOrganisationTransaction<Result>(
   callback: (transaction: OrganisationTransaction) => Promise<Result>,
 ): Promise<Result> {
   return parentManager.transaction(async (manager) => {
-    let lastChangeNumber = await lockChangeCounter(manager, organisationId);
+    const initialChangeNumber = await lockChangeCounter(
+      manager,
+      organisationId,
+    );
+    let lastChangeNumber = initialChangeNumber;
 
     async function writeRecords(batch: RecordBatch): Promise<void> {
       const previousChangeNumber = lastChangeNumber;
@@ -77,10 +83,17 @@ export function runOrganisationTransaction<Result>(
       }
     }
 
+    async function ensureCommit(): Promise<void> {
+      if (lastChangeNumber === initialChangeNumber) {
+        await appendCommit(manager, organisationId, lastChangeNumber);
+      }
+    }
+
     return callback({
       manager,
       reader: createRecordReader(manager, organisationId),
       writeRecords,
+      ensureCommit,
     });
   });
 }
