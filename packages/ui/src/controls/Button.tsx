@@ -86,7 +86,7 @@ export function Button({
         <Text
           variant={isLink ? 'smallStrong' : 'bodyStrong'}
           tone={tone}
-          align="center"
+          align={isLink && icon ? 'left' : 'center'}
         >
           {label}
         </Text>

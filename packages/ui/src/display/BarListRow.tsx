@@ -5,7 +5,7 @@ import { Column } from '../layout/Stack';
 import { TextSlot } from '../primitives/TextSlot';
 import { Touchable } from '../primitives/Touchable';
 import type { Tone } from '../theme/colors';
-import { sizes } from '../theme/tokens';
+import { sizes, spacing } from '../theme/tokens';
 import { KeyValueRow } from './KeyValueRow';
 import { ProgressBar } from './ProgressBar';
 
@@ -51,5 +51,9 @@ export function BarListRow({
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  button: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
 });

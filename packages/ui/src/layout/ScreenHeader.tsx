@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../primitives/Icon';
@@ -16,7 +16,7 @@ export interface ScreenHeaderProps {
   /** Small uppercase text above the title. */
   eyebrow?: string;
   subtitle?: string;
-  /** Wrap below the title when they do not fit beside it. */
+  /** Wrap below the title when they leave it too little width. */
   actions?: ReactNode;
   onBack?: () => void;
   /** Makes the title a button with a chevron. */
@@ -24,6 +24,9 @@ export interface ScreenHeaderProps {
   /** The accessible name of the title button. Defaults to title. */
   titleLabel?: string;
 }
+
+const MIN_TITLE_WIDTH = 260;
+const MIN_COMPACT_TITLE_WIDTH = 140;
 
 export function ScreenHeader({
   title,
@@ -36,6 +39,9 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const labels = useLabels();
   const isCompact = useWidthClass() === 'compact';
+  const { fontScale } = useWindowDimensions();
+  const minTitleWidth =
+    (isCompact ? MIN_COMPACT_TITLE_WIDTH : MIN_TITLE_WIDTH) * fontScale;
   const titleText = (
     <Text variant={isCompact ? 'title' : 'display'} numberOfLines={2} heading>
       {title}
@@ -44,7 +50,10 @@ export function ScreenHeader({
 
   return (
     <Row gap="md" justify="space-between" wrap>
-      <Row gap="xs" style={styles.group}>
+      <Row
+        gap="xs"
+        style={[styles.group, { flexBasis: minTitleWidth, flexGrow: 1 }]}
+      >
         {onBack && (
           <View style={styles.backButton}>
             <IconButton
@@ -55,7 +64,7 @@ export function ScreenHeader({
           </View>
         )}
         <Column style={styles.titles}>
-          <TextSlot variant="overline" numberOfLines={2}>
+          <TextSlot variant="overline" numberOfLines={1}>
             {eyebrow}
           </TextSlot>
           {onTitlePress ? (

@@ -13,7 +13,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({
-  gap = 'none',
+  gap,
   padding,
   align,
   justify,
@@ -27,7 +27,7 @@ export function Column({
       {...viewProps}
       style={[
         {
-          gap: spacing[gap],
+          gap: gap && spacing[gap],
           padding: padding && spacing[padding],
           alignItems: align,
           justifyContent: justify,

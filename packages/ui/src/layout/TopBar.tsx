@@ -32,7 +32,7 @@ export function TopBar({
     <View style={isCompact ? styles.compact : styles.wide}>
       <Row gap="xs" flex={isCompact ? undefined : 1}>
         <IconButton icon="close" label={labels.close} onPress={onClose} />
-        <Column flex={1}>
+        <Column flex={1} style={styles.titles}>
           <Text variant="bodyStrong" numberOfLines={1} heading>
             {title}
           </Text>
@@ -47,6 +47,7 @@ export function TopBar({
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
+  titles: { paddingRight: spacing.md },
   compact: {
     gap: spacing.sm,
     paddingHorizontal: spacing.xs,

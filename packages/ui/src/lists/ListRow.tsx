@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   frame: { flex: 1, gap: 8 },
   content: { minHeight: 32 },
   // Trailing content wraps below the titles when it leaves them less than this.
-  titles: { flexBasis: '40%', flexGrow: 1 },
+  titles: { flexBasis: '20%', flexGrow: 1, minWidth: 108 },
 });
