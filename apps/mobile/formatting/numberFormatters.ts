@@ -15,6 +15,9 @@ import { formatUnit } from './unitFormatter';
 const NO_BREAK_SPACE = '\u00A0';
 const NARROW_NO_BREAK_SPACE = '\u202F';
 
+/** A longer unit is a word, which may wrap below its price. */
+const MAX_UNIT_SYMBOL_LENGTH = 2;
+
 const SYMBOLS = {
   en: {
     decimal: '.',
@@ -119,7 +122,11 @@ export function createNumberFormatters(
     },
     formatUnitPrice(unitPrice, currency, unit) {
       const price = formatCurrency(unitPrice, currency);
-      return unit ? [price, '/', unit].join(NO_BREAK_SPACE) : price;
+      if (!unit) {
+        return price;
+      }
+      const space = unit.length > MAX_UNIT_SYMBOL_LENGTH ? ' ' : NO_BREAK_SPACE;
+      return `${price}${space}/${NO_BREAK_SPACE}${unit}`;
     },
     formatQuantity: (quantity, unit) =>
       formatDecimal(quantity) +

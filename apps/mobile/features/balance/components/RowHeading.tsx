@@ -6,6 +6,9 @@ import { ProductIcon } from '@/components/ProductIcon';
 
 import { useStepLayout } from '../hooks/useStepLayout';
 
+/** The title decides, because trailing changes width while the user types below it. */
+const MAX_INLINE_TITLE_LENGTH = 24;
+
 interface RowHeadingProps {
   category: ProductCategory;
   title: string;
@@ -21,6 +24,7 @@ export function RowHeading({
   trailing,
 }: RowHeadingProps): ReactNode {
   const { hasRowIcons } = useStepLayout();
+  const isTrailingBelow = title.length > MAX_INLINE_TITLE_LENGTH;
   return (
     <Row gap="md">
       {hasRowIcons && <ProductIcon category={category} />}
@@ -33,8 +37,9 @@ export function RowHeading({
             {caption}
           </Text>
         )}
+        {isTrailingBelow && <Row justify="flex-end">{trailing}</Row>}
       </Column>
-      {trailing}
+      {!isTrailingBelow && trailing}
     </Row>
   );
 }

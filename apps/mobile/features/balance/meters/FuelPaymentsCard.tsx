@@ -23,6 +23,7 @@ import {
   useDraftSelector,
   useShowsErrors,
 } from '../draft/useDraft';
+import { useStepLayout } from '../hooks/useStepLayout';
 import { useWizard } from '../hooks/useWizard';
 import { calculateFuelTotals, type SalesModel } from '../sales/salesModel';
 import {
@@ -41,6 +42,7 @@ export function FuelPaymentsCard(props: FuelPaymentsCardProps): ReactNode {
   const { t } = useTranslation(['balance', 'common']);
   const { detail, isShiftReadOnly } = useWizard();
   const { addRow } = useDraft();
+  const { hasTable } = useStepLayout();
   const { paymentRows } = props.model;
   const hasCustomers =
     detail.station.enabledFeatures.includes('credit_customers');
@@ -57,16 +59,15 @@ export function FuelPaymentsCard(props: FuelPaymentsCardProps): ReactNode {
         {t('fuelPayments.hint')}
       </Text>
 
-      {paymentRows
-        .filter((row) => row.isMethodTotal)
-        .map((row) => (
-          <PaymentInput
-            key={row.id}
-            {...props}
-            row={row}
-            label={getTotalLabel(row)}
-          />
-        ))}
+      <Row gap="md" align="flex-start" justify="space-between" wrap>
+        {paymentRows
+          .filter((row) => row.isMethodTotal)
+          .map((row) => (
+            <Column key={row.id} style={{ width: hasTable ? '47%' : '100%' }}>
+              <PaymentInput {...props} row={row} label={getTotalLabel(row)} />
+            </Column>
+          ))}
+      </Row>
 
       {paymentRows
         .filter((row) => !row.isMethodTotal)

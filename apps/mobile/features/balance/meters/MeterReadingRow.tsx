@@ -144,13 +144,13 @@ export function MeterReadingRow({
     <>
       <RowHeading {...headingProps} trailing={result} />
       <Row gap="md" align="flex-end">
-        <Column flex={2} gap="xs">
+        <Column flex={3} gap="xs">
           <Text variant="smallMedium" tone="secondary" tabular>
             {t('meters.readingFrom', { reading: openingText })}
           </Text>
           {readingInput}
         </Column>
-        <Column flex={1} gap="xs">
+        <Column flex={2} gap="xs">
           <Text variant="smallMedium" tone="secondary">
             {t('meters.testReturn')}
           </Text>

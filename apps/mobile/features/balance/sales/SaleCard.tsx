@@ -2,6 +2,7 @@ import { createId } from '@forecount/domain';
 import { Card, Column, Divider, Row, Text } from '@forecount/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ProductIcon } from '@/components/ProductIcon';
 
@@ -54,28 +55,34 @@ function SaleCardLine(props: SaleLineProps): ReactNode {
       {!isFirstLine && <Divider />}
       <Row gap="md">
         {isFirstLine && <ProductIcon category={product.category} />}
-        <Column flex={1}>
-          {isFirstLine && (
-            <Text variant="bodyStrong" numberOfLines={3}>
-              {product.name}
-            </Text>
-          )}
-          {!isEditingPrice && unitPrice !== null && (
-            <Row gap="sm" wrap>
-              <Text variant="small" tone="secondary" tabular>
-                {formatters.formatUnitPrice(unitPrice, currency, product.unit)}
+        <Row flex={1} gap="sm" justify="flex-end" wrap>
+          <Column style={styles.titles}>
+            {isFirstLine && (
+              <Text variant="bodyStrong" numberOfLines={3}>
+                {product.name}
               </Text>
-              {!props.row.isReadOnly && (
-                <InlineLink
-                  label={t('common:actions.edit')}
-                  aria-label={t('sales.editPrice', { name: line.lineName })}
-                  onPress={() => setIsEditingPrice(true)}
-                />
-              )}
-            </Row>
-          )}
-        </Column>
-        {line.amountText}
+            )}
+            {!isEditingPrice && unitPrice !== null && (
+              <Row gap="sm" wrap>
+                <Text variant="small" tone="secondary" tabular>
+                  {formatters.formatUnitPrice(
+                    unitPrice,
+                    currency,
+                    product.unit,
+                  )}
+                </Text>
+                {!props.row.isReadOnly && (
+                  <InlineLink
+                    label={t('common:actions.edit')}
+                    aria-label={t('sales.editPrice', { name: line.lineName })}
+                    onPress={() => setIsEditingPrice(true)}
+                  />
+                )}
+              </Row>
+            )}
+          </Column>
+          {line.amountText}
+        </Row>
         {!isFirstLine && line.removeButton}
       </Row>
       {isEditingPrice && line.priceInput}
@@ -87,3 +94,8 @@ function SaleCardLine(props: SaleLineProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // An amount of ten digits wraps below the titles.
+  titles: { flexBasis: 128, flexGrow: 1 },
+});

@@ -20,8 +20,23 @@ import { getSaleRowId, type SaleGroup } from './saleRows';
 import type { SalesModel } from './salesModel';
 import { useSaleLine, type SaleLineProps } from './useSaleLine';
 
+const MIN_PRICE_WIDTH = 96;
+const PRICE_PADDING = 26;
+const PRICE_CHARACTER_WIDTH = 9.5;
+
 export function useSaleColumns(): TableColumn[] {
   const { t } = useTranslation('balance');
+  const { detail, inputContext } = useWizard();
+  const highestPrice = detail.products.reduce(
+    (price, { unitPrice }) =>
+      Number(unitPrice) > Number(price) ? unitPrice : price,
+    '0',
+  );
+  const priceLength = inputContext.formatters.formatPrice(
+    highestPrice,
+    inputContext.currency,
+  ).length;
+
   return [
     { key: 'product', title: t('columns.product'), stretch: true },
     {
@@ -34,7 +49,10 @@ export function useSaleColumns(): TableColumn[] {
     {
       key: 'unitPrice',
       title: t('columns.unitPrice'),
-      width: 96,
+      width: Math.max(
+        MIN_PRICE_WIDTH,
+        PRICE_PADDING + priceLength * PRICE_CHARACTER_WIDTH,
+      ),
       align: 'right',
       stretch: true,
     },

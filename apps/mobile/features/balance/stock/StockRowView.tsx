@@ -165,9 +165,9 @@ export function StockRowView({
   return (
     <Card>
       <RowHeading category={category} title={name} trailing={variance} />
-      <Row gap="sm" align="flex-start">
+      <Row gap="sm" align="flex-start" wrap>
         {MOVEMENT_KEYS.map((key) => (
-          <Column key={key} flex={1}>
+          <Column key={key} style={{ flexGrow: 1, minWidth: '25%' }}>
             <KeyValueColumn
               label={t(`columns.${key}`)}
               value={formatQuantity(figures[key])}

@@ -3,13 +3,15 @@ import type { HistoryRow } from '@forecount/offline-store';
 import { Column, Icon, ListRow, Row, Text, useWidthClass } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
   BalanceStatusBadge,
   getDisplayStatus,
 } from '@/components/BalanceStatusBadge';
 import { useFormatters } from '@/formatting/useFormatters';
+
+const MIN_TOTALS_WIDTH = 720;
 
 interface HistoryDayRowProps {
   date: string;
@@ -46,8 +48,10 @@ export function HistoryDayRow({
 }: HistoryDayRowProps): ReactNode {
   const { t } = useTranslation(['history', 'common']);
   const { formatAmount, formatDateTitle, formatCurrency } = useFormatters();
-  // Only a medium window gives the list more than a phone's width.
-  const isWide = useWidthClass() === 'medium';
+  const { width, fontScale } = useWindowDimensions();
+  // An expanded window gives most of its width to the detail pane.
+  const isWide =
+    useWidthClass() === 'medium' && width >= MIN_TOTALS_WIDTH * fontScale;
   const title = formatDateTitle(date, 'short');
   const subtitle = row
     ? formatCurrency(calculateNetResult(row.totals), currency)

@@ -1,5 +1,5 @@
 import { type BalanceDetail, calculateNetResult } from '@forecount/domain';
-import { Column, Figure, Grid, Text, type Tone } from '@forecount/ui';
+import { Column, Figure, Row, Text, type Tone } from '@forecount/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ export function DetailTotals({ detail }: { detail: BalanceDetail }): ReactNode {
     tone?: Tone,
   ): ReactNode {
     return (
-      <Column gap="xs">
+      <Column gap="xs" style={{ flexGrow: 1, minWidth: MIN_COLUMN_WIDTH }}>
         <Text variant="overline">
           {t(`totals.${name}`, { currency: station.currency })}
         </Text>
@@ -33,7 +33,7 @@ export function DetailTotals({ detail }: { detail: BalanceDetail }): ReactNode {
   }
 
   return (
-    <Grid minColumnWidth={MIN_COLUMN_WIDTH}>
+    <Row gap="md" align="flex-start" wrap>
       {renderTotal('sales', totals.totalSales)}
       {renderTotal('expenses', totals.totalExpenses)}
       {renderTotal(
@@ -41,6 +41,6 @@ export function DetailTotals({ detail }: { detail: BalanceDetail }): ReactNode {
         netResult,
         netResult < 0 ? 'negative' : 'positive',
       )}
-    </Grid>
+    </Row>
   );
 }
