@@ -61,12 +61,26 @@ function getParseErrorMessage(
   }
 }
 
+/**
+ * Where the device groups digits with a space, people also write 20.000 for
+ * twenty thousand. Money with cents keeps the dot as a decimal mark: 1.719 EUR.
+ */
+function getGroupingSeparator(
+  { groupingSeparator, formatters }: FieldContext,
+  { kind, maxDecimals }: DecimalRules,
+): string {
+  const usesDecimalComma = formatters.formatDecimalInput('0.5') === '0,5';
+  const allowsDotGrouping = kind === 'quantity' || maxDecimals < 2;
+  return usesDecimalComma && allowsDotGrouping ? '.' : groupingSeparator;
+}
+
 /** Turns typed text into a canonical decimal string. */
 export function createDecimalField(
   context: FieldContext,
   rules: DecimalRules,
 ): z.ZodType<string, string> {
-  const { t, formatters, groupingSeparator } = context;
+  const { t, formatters } = context;
+  const groupingSeparator = getGroupingSeparator(context, rules);
 
   return z.string().transform((text, refinement) => {
     function rejectText(message: string): never {

@@ -61,6 +61,25 @@ it.each([
   expect(listMessages(schema, text)).toEqual([expected]);
 });
 
+describe('a dot before three digits on a French device', () => {
+  const { fields } = createFields('fr', '\u202F');
+
+  it.each([
+    ['15.000', fields.amount('XOF'), 15_000],
+    ['4.500', fields.unitPrice('XOF'), '4500'],
+    ['1.719', fields.unitPrice('EUR'), '171.9'],
+    ['5.634', fields.amount('TND'), 5634],
+  ])('has one reading in "%s"', (text, schema, expected) => {
+    expect(schema.parse(text)).toBe(expected);
+  });
+
+  it('is ambiguous in a quantity', () => {
+    expect(listMessages(fields.quantity(), '12.500')).toEqual([
+      'Cela peut vouloir dire 12500 ou 12,5. Saisissez la valeur voulue',
+    ]);
+  });
+});
+
 it('refuses a note of 201 characters', () => {
   expect(listMessages(fields.note(), 'x'.repeat(201))).toEqual([
     'Use at most 200 characters',
