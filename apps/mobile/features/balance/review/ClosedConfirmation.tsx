@@ -27,18 +27,19 @@ import { useUserName } from '@/workspace/useUserName';
 import { getWizardHref } from '../balanceRoutes';
 import { useWizard } from '../hooks/useWizard';
 import { CashDifferenceRow } from './CashDifferenceRow';
+import { useNextBalanceDate } from './useNextBalanceDate';
 
 /** The result of a closed day, and what can be done next. */
 export function ClosedConfirmation(): ReactNode {
   const { t } = useTranslation(['balance', 'common']);
   const { formatDate, formatDateTime } = useFormatters();
-  const { detail, openBalances } = useWizard();
+  const { detail } = useWizard();
   const { balance, station, businessDate } = detail;
   const getUserName = useUserName();
   const shareDailySheet = useShareDailySheet();
   const canReopen = usePermission('manage_balances');
   const [isReopening, setIsReopening] = useState(false);
-  const nextDate = openBalances[0]?.businessDate;
+  const nextDate = useNextBalanceDate();
 
   return (
     <Column gap="xl" justify="center" style={{ flexGrow: 1 }}>
