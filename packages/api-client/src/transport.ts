@@ -45,12 +45,14 @@ async function runWithTimeout<Data>(
   timeoutMs: number,
 ): Promise<FetchResult<Data>> {
   const controller = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  // Not an abort listener: fetch holds the signal, which would then hold the response.
   const timeout = new Promise<never>((_resolve, reject) => {
-    controller.signal.addEventListener('abort', () =>
-      reject(new NetworkError('timeout')),
-    );
+    timer = setTimeout(() => {
+      reject(new NetworkError('timeout'));
+      controller.abort();
+    }, timeoutMs);
   });
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     return await Promise.race([
       timeout,
