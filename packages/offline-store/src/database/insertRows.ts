@@ -28,11 +28,12 @@ export async function insertRows<Table extends SQLiteTable>(
   );
   const names = columns.map(({ key }) => `"${toSnakeCase(key)}"`);
   const values = columns.map((_, index) => `fields ->> '$[${index}]'`);
-  // Materialising the rows as JSONB parses each one once instead of once per column.
+  // The offset stops SQLite from flattening the subquery, which would parse
+  // each row once per column.
   await connection.run(
     `insert or ${onConflict} into "${getTableName(table)}" (${names.join()})
-    with input as materialized (select jsonb(value) as fields from json_each(?))
-    select ${values.join()} from input`,
+    select ${values.join()}
+    from (select jsonb(value) as fields from json_each(?) limit -1 offset 0)`,
     [JSON.stringify(driverRows)],
   );
 }

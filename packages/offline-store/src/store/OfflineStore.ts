@@ -19,9 +19,15 @@ import { loadStoredSyncState } from './syncState';
 import type { ChangeTopic, Transaction } from './transaction';
 import { applyUserIdChange } from './userIdChange';
 
-/** With synchronous = full, a commit survives a power cut. */
-const CONNECTION_PRAGMAS =
-  'pragma journal_mode = wal; pragma synchronous = full;';
+/**
+ * With synchronous = full, a commit survives a power cut. A 16 MB cache and
+ * temp_store keep a pull page in memory, so it is written once, at its commit.
+ */
+const CONNECTION_PRAGMAS = `
+  pragma journal_mode = wal;
+  pragma synchronous = full;
+  pragma cache_size = -16000;
+  pragma temp_store = memory;`;
 
 export interface OfflineStoreOptions {
   connection: SqliteConnection;
