@@ -4,6 +4,10 @@ import { PERCENTAGE_DECIMALS } from '../limits';
 import { calculateLineAmount } from '../money/amounts';
 import { normalizeDecimal, sumDecimals } from '../money/decimals';
 
+/** Its divisions stop at PERCENTAGE_DECIMALS instead of computing 20 decimals. */
+const Percentage = Big();
+Percentage.DP = PERCENTAGE_DECIMALS;
+
 /** One product's variance over several days. A loss is positive. */
 export interface CumulativeVariance {
   sold: string;
@@ -31,7 +35,7 @@ export function calculateCumulativeVariance(
     sold,
     variance,
     variancePct: Big(sold).gt(0)
-      ? normalizeDecimal(scaledVariance.div(sold).round(PERCENTAGE_DECIMALS))
+      ? normalizeDecimal(Percentage(scaledVariance).div(sold))
       : null,
     varianceValue: calculateLineAmount(variance, unitPrice),
     isFlagged: scaledVariance.abs().gt(Big(sold).abs().times(tolerancePct)),

@@ -18,6 +18,29 @@ export interface DailyTotals {
   cashDeclared: number | null;
 }
 
+/** Reads raw rows, because Drizzle's mapping of a year's days takes longer than the query. */
+async function listClosedTotals(
+  { db }: QueryContext,
+  filter: ReportFilter,
+): Promise<DailyTotals[]> {
+  const rows = await db.values<
+    [string, string, number, number, number | null, number | null]
+  >(sql`
+    select ${balances.stationId}, ${balances.businessDate},
+      coalesce(${balances.totalSales}, 0), coalesce(${balances.totalExpenses}, 0),
+      ${balances.cashExpected}, ${balances.cashDeclared}
+    from ${balances} where ${isClosedInPeriod(filter)}`);
+  return rows.map((row) => ({
+    stationId: row[0],
+    date: row[1],
+    status: 'closed',
+    totalSales: row[2],
+    totalExpenses: row[3],
+    cashExpected: row[4],
+    cashDeclared: row[5],
+  }));
+}
+
 function listLiveTotals({
   openDetails,
   standaloneExpenses,
@@ -52,18 +75,7 @@ export async function listDailyTotals(
   filter: ReportFilter,
   liveRecords?: LiveRecords,
 ): Promise<DailyTotals[]> {
-  const closedTotals = await context.db
-    .select({
-      stationId: balances.stationId,
-      date: balances.businessDate,
-      status: balances.status,
-      totalSales: sql<number>`coalesce(${balances.totalSales}, 0)`,
-      totalExpenses: sql<number>`coalesce(${balances.totalExpenses}, 0)`,
-      cashExpected: balances.cashExpected,
-      cashDeclared: balances.cashDeclared,
-    })
-    .from(balances)
-    .where(isClosedInPeriod(filter));
+  const closedTotals = await listClosedTotals(context, filter);
   const liveTotals = listLiveTotals(
     liveRecords ?? (await loadLiveRecords(context, filter)),
   );

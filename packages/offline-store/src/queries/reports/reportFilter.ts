@@ -60,9 +60,11 @@ export function isOutsideOpenBalances(
   { stationId, date }: DayColumns,
   filter: ReportFilter,
 ): SQL {
-  return sql`(${date}, ${stationId}) not in (
-    select ${balances.businessDate}, ${balances.stationId} from ${balances}
-    where ${isOpenInPeriod(filter)}
+  const openBalances = sql`${balances} where ${isOpenInPeriod(filter)}`;
+  // The first comparison is cheaper, and decides nearly every row.
+  return sql`(
+    ${date} < (select coalesce(min(${balances.businessDate}), ${filter.toDate}) from ${openBalances})
+    or (${date}, ${stationId}) not in (select ${balances.businessDate}, ${balances.stationId} from ${openBalances})
   )`;
 }
 

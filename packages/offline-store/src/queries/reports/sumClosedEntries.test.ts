@@ -82,7 +82,7 @@ const balanceArbitrary = fc
 const filterArbitrary = fc
   .record({
     stationIds: fc.subarray(STATION_IDS, { minLength: 1 }),
-    dates: fc.subarray(DATES, { minLength: 1 }),
+    dates: fc.subarray([...DATES, '9999-12-31'], { minLength: 1 }),
   })
   .map(({ stationIds, dates }) => ({
     stationIds,

@@ -18,9 +18,13 @@ export interface ClosedTotal {
   quantity: string;
 }
 
+/** Never null, so this condition and its negation cover every date. */
 function isWholeMonthInPeriod(date: SQLiteColumn, filter: ReportFilter): SQL {
-  return sql`(date(${date}, 'start of month') >= ${filter.fromDate}
-    and date(${date}, 'start of month', '+1 month', '-1 day') <= ${filter.toDate})`;
+  return sql`coalesce(
+    ${date} >= date(${filter.fromDate}, '-1 day', 'start of month', '+1 month')
+      and ${date} < date(${filter.toDate}, '+1 day', 'start of month'),
+    false
+  )`;
 }
 
 function getEntryColumns({
