@@ -93,11 +93,12 @@ const filterArbitrary = fc
 const WRITERS = {
   replace: (tx: Transaction, balance: Balance) =>
     storeRecords(tx, 'balance', [balance]),
-  update: async (tx: Transaction, balance: Balance) =>
-    void (await tx.db
+  update: async (tx: Transaction, balance: Balance) => {
+    await tx.db
       .update(balances)
       .set(balance)
-      .where(eq(balances.id, balance.id))),
+      .where(eq(balances.id, balance.id));
+  },
   delete: (tx: Transaction, balance: Balance) =>
     deleteRecords(tx, 'balance', [balance.id]),
 };
