@@ -1,3 +1,4 @@
+import { buildStation } from '@forecount/domain/test/stationFixture';
 import { expect, test } from '@playwright/test';
 
 import { createServerUser } from './support/serverUser';
@@ -8,13 +9,7 @@ test('an expense saved offline is 1 pending, and reaches the server once back on
   context,
 }) => {
   const user = await createServerUser();
-  await user.pushRecord('station', {
-    name: 'North',
-    currency: 'MAD',
-    timezone: 'Africa/Casablanca',
-    varianceTolerancePct: '0.5',
-    archived: false,
-  });
+  await user.saveEdits([buildStation()]);
   await signInAsUniqueUser(page, user.subject);
   await expect(page.getByText('Synced at')).toBeVisible();
   await page.goto('/expenses');

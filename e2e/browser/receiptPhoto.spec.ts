@@ -1,21 +1,12 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { signInAsUniqueUser } from './support/signIn';
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-async function createStation(page: Page) {
-  await page.getByLabel('Organisation name').fill('Sahara Fuel');
-  await clickButton(page, 'Create organisation');
-  await clickButton(page, 'Add station');
-  await page.getByLabel('Station name').fill('North');
-  await clickButton(page, 'Currency');
-  await page.getByTestId('option-picker').locator('input').fill('MAD');
-  await page.getByRole('radio', { name: /^MAD/ }).click();
-  await clickButton(page, 'Save');
-}
+import {
+  addStation,
+  clickButton,
+  createOrganisation,
+  saveSheet,
+} from './support/userActions';
 
 /** Picks a 3000 × 4000 PNG. */
 async function choosePhoto(page: Page) {
@@ -42,15 +33,15 @@ test('a photo attached offline opens downscaled on a second device', async ({
   page,
 }) => {
   const subject = await signInAsUniqueUser(page);
-  await createStation(page);
+  await createOrganisation(page);
+  await addStation(page);
   await page.getByRole('tab', { name: 'Expenses' }).click();
 
   await context.setOffline(true);
   await clickButton(page, 'Add expense');
   await page.getByLabel('Amount').fill('850');
   await choosePhoto(page);
-  await clickButton(page, 'Save');
-  await expect(page.getByTestId('sheet')).toBeHidden();
+  await saveSheet(page);
   const upload = page.waitForResponse(
     (response) =>
       response.request().method() === 'POST' &&

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import type { RecordEdit, Role } from '@forecount/domain';
+import { expect } from '@playwright/test';
+
 import { apiUrl } from './environment';
 
 async function requestJson(path: string, token?: string, body?: unknown) {
@@ -20,11 +23,14 @@ async function requestJson(path: string, token?: string, body?: unknown) {
 }
 
 /** Creates a user with their own organisation through the API. Pass subject to signInAsUniqueUser. */
-export async function createServerUser() {
+export async function createServerUser({
+  name = 'Karim Tazi',
+  organisationName = 'Sahara Fuel',
+} = {}) {
   const subject = randomUUID();
   const identity = {
     subject,
-    name: 'Karim Tazi',
+    name,
     email: `${subject}@forecount.example`,
   };
   const { identityToken } = await requestJson(
@@ -32,31 +38,41 @@ export async function createServerUser() {
     undefined,
     identity,
   );
-  const { token } = await requestJson('/auth/session', undefined, {
+  const { token, user } = await requestJson('/auth/session', undefined, {
     provider: 'google',
     identityToken,
   });
   const { organisation } = await requestJson('/organisations', token, {
-    name: 'Sahara Fuel',
+    name: organisationName,
   });
+
+  /** Returns each edit's rejection code, else its outcome. */
+  async function pushEdits(edits: RecordEdit[]) {
+    const createdAt = new Date().toISOString();
+    const { results }: { results: { outcome: string; code?: string }[] } =
+      await requestJson(
+        `/sync/push?organisationId=${organisation.id}&sentAt=${createdAt}`,
+        token,
+        edits.map((edit) => ({ id: randomUUID(), createdAt, ...edit })),
+      );
+    return results.map((result) => result.code ?? result.outcome);
+  }
 
   return {
     subject,
-    pushRecord(entity: string, payload: object) {
-      const createdAt = new Date().toISOString();
-      const op = {
-        id: randomUUID(),
-        recordId: randomUUID(),
-        op: 'upsert',
-        entity,
-        payload,
-        createdAt,
-      };
-      return requestJson(
-        `/sync/push?organisationId=${organisation.id}&sentAt=${createdAt}`,
-        token,
-        [op],
-      );
+    userId: user.id as string,
+    pushEdits,
+    /** Pushes the edits of a test's setup, and fails unless all are applied. */
+    async saveEdits(edits: RecordEdit[]) {
+      expect(await pushEdits(edits)).toEqual(edits.map(() => 'applied'));
+    },
+    async createInvite(role: Role, stationIds: string[]) {
+      const { code } = await requestJson('/invites', token, {
+        organisationId: organisation.id,
+        role,
+        stationIds,
+      });
+      return code as string;
     },
     async listRecords(entity: string) {
       const { changes } = await requestJson(
