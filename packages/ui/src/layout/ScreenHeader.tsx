@@ -43,7 +43,7 @@ export function ScreenHeader({
   const minTitleWidth =
     (isCompact ? MIN_COMPACT_TITLE_WIDTH : MIN_TITLE_WIDTH) * fontScale;
   const titleText = (
-    <Text variant={isCompact ? 'title' : 'display'} numberOfLines={2} heading>
+    <Text variant={isCompact ? 'title' : 'display'} numberOfLines={3} heading>
       {title}
     </Text>
   );

@@ -10,7 +10,8 @@ import { useStepLayout } from '../hooks/useStepLayout';
 const MAX_INLINE_TITLE_LENGTH = 24;
 
 interface RowHeadingProps {
-  category: ProductCategory;
+  /** Selects the icon. */
+  category?: ProductCategory;
   title: string;
   caption?: string;
   trailing?: ReactNode;
@@ -27,7 +28,7 @@ export function RowHeading({
   const isTrailingBelow = title.length > MAX_INLINE_TITLE_LENGTH;
   return (
     <Row gap="md">
-      {hasRowIcons && <ProductIcon category={category} />}
+      {hasRowIcons && category && <ProductIcon category={category} />}
       <Column flex={1}>
         <Text variant="bodyStrong" numberOfLines={3}>
           {title}

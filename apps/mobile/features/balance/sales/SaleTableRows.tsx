@@ -24,8 +24,7 @@ const MIN_PRICE_WIDTH = 96;
 const PRICE_PADDING = 26;
 const PRICE_CHARACTER_WIDTH = 9.5;
 
-export function useSaleColumns(): TableColumn[] {
-  const { t } = useTranslation('balance');
+function usePriceWidth(): number {
   const { detail, inputContext } = useWizard();
   const highestPrice = detail.products.reduce(
     (price, { unitPrice }) =>
@@ -37,6 +36,15 @@ export function useSaleColumns(): TableColumn[] {
     inputContext.currency,
   ).length;
 
+  return Math.max(
+    MIN_PRICE_WIDTH,
+    PRICE_PADDING + priceLength * PRICE_CHARACTER_WIDTH,
+  );
+}
+
+export function useSaleColumns(): TableColumn[] {
+  const { t } = useTranslation('balance');
+  const priceWidth = usePriceWidth();
   return [
     { key: 'product', title: t('columns.product'), stretch: true },
     {
@@ -49,10 +57,7 @@ export function useSaleColumns(): TableColumn[] {
     {
       key: 'unitPrice',
       title: t('columns.unitPrice'),
-      width: Math.max(
-        MIN_PRICE_WIDTH,
-        PRICE_PADDING + priceLength * PRICE_CHARACTER_WIDTH,
-      ),
+      width: priceWidth,
       align: 'right',
       stretch: true,
     },
@@ -97,6 +102,8 @@ function SaleTableRow(props: SaleLineProps): ReactNode {
   const { isShiftReadOnly } = useWizard();
   const { addRow } = useDraft();
   const columns = useSaleColumns();
+  // A wider price column takes the icon's width, not the name's.
+  const hasIcon = usePriceWidth() === MIN_PRICE_WIDTH;
   const line = useSaleLine(props);
   const { product } = props.row;
   const isFirstLine = props.lineIndex === 0;
@@ -114,7 +121,7 @@ function SaleTableRow(props: SaleLineProps): ReactNode {
       <Column padding="sm">
         <Icon name="arrow-right-bottom" size={24} tone="secondary" />
       </Column>
-      <Text variant="small" tone="secondary" numberOfLines={2}>
+      <Text variant="small" tone="secondary" numberOfLines={1}>
         {product.name}
       </Text>
     </Row>
@@ -125,7 +132,10 @@ function SaleTableRow(props: SaleLineProps): ReactNode {
       columns={columns}
       cells={{
         product: isFirstLine ? (
-          <RowHeading category={product.category} title={product.name} />
+          <RowHeading
+            category={hasIcon ? product.category : undefined}
+            title={product.name}
+          />
         ) : (
           continuation
         ),

@@ -20,12 +20,11 @@ interface PreviewCardProps<Row> extends RowListProps<Row> {
 }
 
 const PREVIEW_ROW_COUNT = 5;
-const MAX_EMPTY_ROW_COUNT = 2;
 
 /** True when one of two cards with these row counts would be half empty beside the other. */
 export function hasUnevenHeights(...rowCounts: number[]): boolean {
   const maxRowCount = Math.min(Math.max(...rowCounts), PREVIEW_ROW_COUNT);
-  return maxRowCount - Math.min(...rowCounts) > MAX_EMPTY_ROW_COUNT;
+  return Math.min(...rowCounts) <= maxRowCount / 2;
 }
 
 /** A card with the first rows of a list, and a link to all of them. */
