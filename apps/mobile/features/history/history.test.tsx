@@ -3,6 +3,7 @@ import {
   buildClose,
   buildCount,
   buildDraft,
+  buildOpeningFloat,
   buildExpense,
   buildNozzle,
   buildProduct,
@@ -197,6 +198,21 @@ test('a skipped day can be started', async () => {
 test('an unused draft can be discarded', async () => {
   const app = await renderHistory({
     edits: [...STATION_EDITS, buildDraft(MONDAY)],
+  });
+  await pressButton('Discard');
+  await pressButton('Discard draft');
+  await app.waitUntilIdle();
+  expect(getServerBalance(app, MONDAY).deletedAt).not.toBeNull();
+});
+
+test('a draft with only a float and uncounted products can be discarded', async () => {
+  const app = await renderHistory({
+    edits: [
+      ...STATION_EDITS,
+      buildDraft(MONDAY),
+      buildOpeningFloat(MONDAY, 500),
+      buildCount(MONDAY, null),
+    ],
   });
   await pressButton('Discard');
   await pressButton('Discard draft');

@@ -4,6 +4,7 @@ import {
   buildDeletion,
   buildDraft,
   buildExpense,
+  buildOpeningFloat,
   buildNozzle,
   buildReading,
   buildSale,
@@ -183,22 +184,14 @@ describe('shifts', () => {
 });
 
 describe('a float that an offline device carries over', () => {
-  function buildFloat(date: string, amount: number) {
-    const balanceId = getBalanceId(date);
-    return buildUpsert(
-      'cashMovement',
-      { balanceId, type: 'opening_float', amount, currency: 'MAD' },
-      deriveOpeningFloatId(balanceId),
-    );
-  }
-  const carriedFloat = buildFloat(TUESDAY, 500);
+  const carriedFloat = buildOpeningFloat(TUESDAY, 500);
 
   it.each([
-    ['correction', buildFloat(TUESDAY, 800), 800],
+    ['correction', buildOpeningFloat(TUESDAY, 800), 800],
     ['deletion', buildDeletion(carriedFloat), 0],
   ])('loses to an earlier %s', async (_name, edit, expectedFloat) => {
     const fixture = await StationFixture.create();
-    await fixture.closeDay(MONDAY, buildFloat(MONDAY, 500));
+    await fixture.closeDay(MONDAY, buildOpeningFloat(MONDAY, 500));
     await fixture.saveEdits([buildDraft(TUESDAY), carriedFloat, edit], {
       createdAt: '2027-01-05T08:00:00.000Z',
     });

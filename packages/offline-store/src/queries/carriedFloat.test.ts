@@ -1,14 +1,9 @@
-import {
-  addDays,
-  deriveOpeningFloatId,
-  type RecordEdit,
-} from '@forecount/domain';
+import { addDays, type RecordEdit } from '@forecount/domain';
 import {
   buildDeletion,
   buildDraft,
+  buildOpeningFloat,
   buildStation,
-  buildUpsert,
-  getBalanceId,
   MONDAY,
   STATION_ID,
   TUESDAY,
@@ -19,20 +14,11 @@ import { expect, it } from 'vitest';
 import { buildClosedDay, openStationStore } from '../../test/stationStore';
 import { listCarriedFloatEdits } from './carriedFloat';
 
-function buildFloat(date: string, amount: number) {
-  const balanceId = getBalanceId(date);
-  return buildUpsert(
-    'cashMovement',
-    { balanceId, type: 'opening_float', amount, currency: 'MAD' },
-    deriveOpeningFloatId(balanceId),
-  );
-}
-
 /** Monday was closed with a float of 500. Returns the amounts carried to Wednesday. */
 async function listCarriedAmounts(...edits: RecordEdit[]) {
   const { store } = await openStationStore(
     buildStation({ enabledFeatures: ['cash_movements'] }),
-    ...buildClosedDay(MONDAY, buildFloat(MONDAY, 500)),
+    ...buildClosedDay(MONDAY, buildOpeningFloat(MONDAY, 500)),
   );
   for (const edit of edits) {
     await store.saveEdits([edit]);
@@ -54,25 +40,31 @@ it('ignores the float of a later closed day', async () => {
 
   expect(
     await listCarriedAmounts(
-      ...buildClosedDay(thursday, buildFloat(thursday, 900)),
+      ...buildClosedDay(thursday, buildOpeningFloat(thursday, 900)),
     ),
   ).toEqual([500]);
 });
 
 it('prefers the float of a previous day that is still a draft', async () => {
   expect(
-    await listCarriedAmounts(buildDraft(TUESDAY), buildFloat(TUESDAY, 700)),
+    await listCarriedAmounts(
+      buildDraft(TUESDAY),
+      buildOpeningFloat(TUESDAY, 700),
+    ),
   ).toEqual([700]);
 });
 
 it('does not replace the float that the day has', async () => {
   expect(
-    await listCarriedAmounts(buildDraft(WEDNESDAY), buildFloat(WEDNESDAY, 700)),
+    await listCarriedAmounts(
+      buildDraft(WEDNESDAY),
+      buildOpeningFloat(WEDNESDAY, 700),
+    ),
   ).toEqual([]);
 });
 
 it('does not restore a float that a user removed', async () => {
-  const float = buildFloat(WEDNESDAY, 500);
+  const float = buildOpeningFloat(WEDNESDAY, 500);
 
   expect(
     await listCarriedAmounts(
@@ -81,6 +73,19 @@ it('does not restore a float that a user removed', async () => {
       buildDeletion(float),
     ),
   ).toEqual([]);
+});
+
+it('skips the float of a discarded draft', async () => {
+  const [draft, float] = [buildDraft(TUESDAY), buildOpeningFloat(TUESDAY, 500)];
+
+  expect(
+    await listCarriedAmounts(
+      draft,
+      float,
+      buildDeletion(float),
+      buildDeletion(draft),
+    ),
+  ).toEqual([500]);
 });
 
 it('carries nothing once cash movements are switched off', async () => {

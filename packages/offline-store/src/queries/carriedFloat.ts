@@ -5,9 +5,9 @@ import {
   type RecordUpsert,
   type Station,
 } from '@forecount/domain';
-import { and, desc, eq, gt, lte } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, isNull, lte } from 'drizzle-orm';
 
-import { cashMovements } from '../database/schema';
+import { balances, cashMovements } from '../database/schema';
 import { getRecord } from './getRecord';
 import type { QueryContext } from './queryContext';
 
@@ -34,14 +34,16 @@ async function findCarriedAmount(
   );
   // Yesterday can still be a draft, whose float is not yet in carriedFloat.
   const [latestFloat] = await context.db
-    .select()
+    .select(getTableColumns(cashMovements))
     .from(cashMovements)
+    .innerJoin(balances, eq(balances.id, cashMovements.balanceId))
     .where(
       and(
         eq(cashMovements.stationId, station.id),
         closedDate ? gt(cashMovements.date, closedDate) : undefined,
         lte(cashMovements.date, date),
         eq(cashMovements.type, 'opening_float'),
+        isNull(balances.deletedAt),
       ),
     )
     .orderBy(desc(cashMovements.date))

@@ -7,7 +7,7 @@ import { openBalanceWizard } from '@/features/balance/balanceRoutes';
 import { useFormatters } from '@/formatting/useFormatters';
 import { useSaveEdits } from '@/workspace/useSaveEdits';
 
-import { hasEntries } from '../models/balanceEntries';
+import { buildDiscardEdits, hasEntries } from '../models/discardEdits';
 
 interface DiscardDraftDialogProps {
   detail: BalanceDetail;
@@ -21,14 +21,10 @@ export function DiscardDraftDialog({
   const { t } = useTranslation('history');
   const { formatDateTitle } = useFormatters();
   const { saveEdits, errorMessage, rejectionCode } = useSaveEdits();
-  const { station, businessDate, balanceId } = detail;
+  const { station, businessDate } = detail;
 
   async function discardDraft(): Promise<void> {
-    if (
-      await saveEdits([
-        { entity: 'balance', op: 'delete', recordId: balanceId },
-      ])
-    ) {
+    if (await saveEdits(buildDiscardEdits(detail))) {
       onClose();
       showToast(t('discard.done'));
     }

@@ -1,25 +1,11 @@
 import {
   sortByKey,
-  type BalanceContent,
   type BalanceDetail,
   type Product,
   type ProductStockFigures,
 } from '@forecount/domain';
 
 export type StockRow = ProductStockFigures & { product: Product };
-
-export function hasEntries(content: BalanceContent): boolean {
-  return [
-    content.saleLines,
-    content.stockLines,
-    content.expenses,
-    content.meterReadings,
-    content.fuelPayments,
-    content.cashMovements,
-    content.shifts,
-    content.customerPayments,
-  ].some((entries) => entries.length > 0);
-}
 
 /** Adds its product to each row. A product is absent only while a download is incomplete. */
 export function attachProducts<Row extends { productId: string }>(
