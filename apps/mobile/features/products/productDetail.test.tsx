@@ -50,6 +50,22 @@ it.each([
   },
 );
 
+it('leaves the price of earlier days when it is edited after the first close', async () => {
+  const app = await renderDetail(...buildClosedDay(MONDAY));
+
+  await pressButton('Edit');
+  await fillField('Unit price', '13');
+  await pressButton('Save');
+  await app.waitUntilIdle();
+
+  expect(app.listServerRecords('product')).toMatchObject([
+    { unitPrice: '1000' },
+  ]);
+  expect(app.listServerRecords('priceChange')).toMatchObject([
+    { unitPrice: '1300', effectiveDate: TODAY, effectiveTime: null },
+  ]);
+});
+
 it('hides the initial stock after the first close', async () => {
   await renderDetail(...buildClosedDay(MONDAY));
 

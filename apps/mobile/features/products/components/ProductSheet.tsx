@@ -29,6 +29,7 @@ import {
   buildProductCreation,
   buildProductFormEdits,
   createProductSchema,
+  hasPriceHistory,
   type ProductFormValues,
 } from '../models/productForm';
 
@@ -123,7 +124,7 @@ export function ProductSheet({
   }
 
   function getPriceHint(): string | undefined {
-    if (!baseProduct?.currentChange) {
+    if (!baseProduct || !hasPriceHistory(baseProduct)) {
       return undefined;
     }
     const time = getImmediateEffectiveTime(baseProduct.currentChange, today);

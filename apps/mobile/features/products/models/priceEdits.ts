@@ -31,10 +31,10 @@ export function buildPriceChangeEdit(
 
 /** A whole-day change would sort before a timed change of today, and never take effect. */
 export function getImmediateEffectiveTime(
-  currentChange: PriceChange,
+  currentChange: PriceChange | null,
   today: string,
 ): string | null {
-  return currentChange.effectiveDate === today
+  return currentChange?.effectiveDate === today
     ? currentChange.effectiveTime
     : null;
 }

@@ -98,7 +98,14 @@ export function buildProductUpdate(
   return buildUpdateEdit('product', product, changes, station.currency);
 }
 
-/** product.unitPrice has no effect after a price change, so a new price is then a change too. */
+/**
+ * product.unitPrice is the price of every day before the first price change. Once
+ * the product has been closed or repriced, a new price is therefore a price change.
+ */
+export function hasPriceHistory(product: Product & PriceSchedule): boolean {
+  return product.currentChange !== null || product.stockDate !== null;
+}
+
 export function buildProductFormEdits(
   station: Station,
   product: Product & PriceSchedule,
@@ -106,7 +113,7 @@ export function buildProductFormEdits(
   today: string,
 ): RecordEdit[] {
   const { currentChange, currentPrice } = product;
-  if (!currentChange) {
+  if (!hasPriceHistory(product)) {
     return [buildProductUpdate(station, product, values)];
   }
   const { unitPrice, ...otherValues } = values;
@@ -118,7 +125,13 @@ export function buildProductFormEdits(
       effectiveDate: today,
       effectiveTime: getImmediateEffectiveTime(currentChange, today),
     };
-    edits.push(buildPriceChangeEdit(station, change, [currentChange]));
+    edits.push(
+      buildPriceChangeEdit(
+        station,
+        change,
+        currentChange ? [currentChange] : [],
+      ),
+    );
   }
   return edits;
 }
