@@ -9,6 +9,7 @@ import {
 import { buildClosedDay } from '@forecount/offline-store/test/stationStore';
 import { screen } from '@testing-library/react-native';
 
+import { createDownloadInterrupter } from '@/test/interruptDownload';
 import { renderApp, TODAY } from '@/test/renderApp';
 import { pressButton, pressOption } from '@/test/userActions';
 
@@ -37,25 +38,11 @@ it('shows today’s totals, with sales against the same weekday last week', asyn
 });
 
 it('marks the totals as partial while a download is unfinished', async () => {
-  let isInterrupted = false;
-  const app = await renderApp({
-    edits: SALES_EDITS,
-    beforeLaunch: ({ device: { services }, server }) => {
-      const sendRequest = services.fetch;
-      services.fetch = async (...args) => {
-        const response = await sendRequest(...args);
-        const body = await response.clone().json();
-        if (!isInterrupted || !('hasMore' in body)) {
-          return response;
-        }
-        server.setMode('offline');
-        return Response.json({ ...body, hasMore: true });
-      };
-    },
-  });
+  const { beforeLaunch, interruptDownload } = createDownloadInterrupter();
+  const app = await renderApp({ edits: SALES_EDITS, beforeLaunch });
   await app.pushEdits([buildExpense(TODAY)]);
 
-  isInterrupted = true;
+  interruptDownload();
   await app.waitForSync();
 
   expect(screen.getAllByText('Partial')).toHaveLength(3);

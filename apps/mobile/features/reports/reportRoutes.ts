@@ -21,6 +21,10 @@ export function selectAllStations(): void {
   router.setParams({ stationId: undefined });
 }
 
+export function setClosedOnly(isClosedOnly: boolean): void {
+  router.setParams({ status: isClosedOnly ? 'closed' : undefined });
+}
+
 /** Opens the full list of a card, or closes it when section is undefined. */
 export function selectSection(section: string | undefined): void {
   router.setParams({ section });

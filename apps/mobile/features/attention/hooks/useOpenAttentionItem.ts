@@ -49,7 +49,12 @@ export function useOpenAttentionItem(
       case 'cumulative_variance':
         return router.navigate({
           pathname: '/reports',
-          params: { stationId, ...getAttentionRange(today), section: 'stock' },
+          params: {
+            stationId,
+            ...getAttentionRange(today),
+            status: 'closed',
+            section: 'stock',
+          },
         });
       case 'late_entries':
         return router.push('/late-entries');

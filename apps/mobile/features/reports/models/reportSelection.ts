@@ -21,6 +21,7 @@ export interface ReportSelection {
   preset: ReportPreset | null;
   range: DateRange;
   stations: Station[];
+  isClosedOnly: boolean;
 }
 
 const presetSchema = z.enum(REPORT_PRESETS).catch('thisMonth');
@@ -39,11 +40,17 @@ export function parseReportSelection(
     typeof stationId === 'string'
       ? allStations.filter(({ id }) => stationId.split(',').includes(id))
       : allStations;
+  const isClosedOnly = params.status === 'closed';
   const range = rangeSchema.safeParse(params).data;
   // A station in another time zone can already be on the next date.
   if (range && range.toDate <= addDays(today, 1)) {
-    return { preset: null, range, stations };
+    return { preset: null, range, stations, isClosedOnly };
   }
   const preset = presetSchema.parse(params.preset);
-  return { preset, range: getPresetRange(preset, today), stations };
+  return {
+    preset,
+    range: getPresetRange(preset, today),
+    stations,
+    isClosedOnly,
+  };
 }

@@ -20,6 +20,7 @@ import {
 } from '@testing-library/react-native';
 
 import { buildBusyDay } from '@/test/busyDay';
+import { createDownloadInterrupter } from '@/test/interruptDownload';
 import { renderApp, TODAY } from '@/test/renderApp';
 import {
   fillField,
@@ -46,6 +47,34 @@ async function findTextIn(testId: string, text: string | RegExp) {
 function buildSalesDay(date: string, quantity: string) {
   return buildClosedDay(date, buildSale(date, { quantity }));
 }
+
+it('shows the variance of the attention item that opened it', async () => {
+  await renderReports(
+    [
+      ...buildClosedDay(MONDAY, buildSale(MONDAY), buildCount(MONDAY, '3950')),
+      buildDraft(TODAY),
+      buildCount(TODAY, '3000'),
+    ],
+    { route: '/stations' },
+  );
+
+  await pressButton(/Diesel: 10 L short in 30 days/);
+
+  expect(await findTextIn('sheet', '10 L short')).toBeOnTheScreen();
+});
+
+it('offers no export while a download is unfinished', async () => {
+  const { beforeLaunch, interruptDownload } = createDownloadInterrupter();
+  const app = await renderReports(buildSalesDay(MONDAY, '10'), {
+    beforeLaunch,
+  });
+  await app.pushEdits([buildExpense(TODAY)]);
+
+  interruptDownload();
+  await app.waitForSync();
+
+  expect(screen.getByRole('button', { name: /^Export/ })).toBeDisabled();
+});
 
 describe('filters', () => {
   it('includes open balances until the switch leaves them out', async () => {

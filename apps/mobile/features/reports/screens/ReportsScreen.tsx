@@ -13,6 +13,7 @@ import { useFormatters } from '@/formatting/useFormatters';
 import { useBusinessDate } from '@/workspace/useBusinessDate';
 import { useCurrentStation, useStations } from '@/workspace/useStations';
 import { useStoreQuery } from '@/workspace/useStoreQuery';
+import { useIsDataComplete } from '@/workspace/useSyncStatus';
 
 import { EmptyReport } from '../components/EmptyReport';
 import { ExportSheet } from '../components/ExportSheet';
@@ -20,6 +21,7 @@ import { OpenBalanceSwitch } from '../components/OpenBalanceSwitch';
 import { ReportFilterBar } from '../components/ReportFilterBar';
 import { ReportSections } from '../components/ReportSections';
 import { parseReportSelection } from '../models/reportSelection';
+import { setClosedOnly } from '../reportRoutes';
 
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -57,9 +59,9 @@ function ReportsContent({
     allStations,
     today,
   );
-  const [isClosedOnly, setIsClosedOnly] = useState(false);
+  const isDataComplete = useIsDataComplete();
   const [isExporting, setIsExporting] = useState(false);
-  const { range, stations } = selection;
+  const { range, stations, isClosedOnly } = selection;
   const filter = {
     ...range,
     stationIds: stations.map(({ id }) => id),
@@ -82,7 +84,7 @@ function ReportsContent({
           variant="primary"
           icon="tray-arrow-up"
           label={t('export.action')}
-          disabled={!query.data?.days.length}
+          disabled={!isDataComplete || !query.data?.days.length}
           onPress={() => setIsExporting(true)}
         />
       }
@@ -98,14 +100,14 @@ function ReportsContent({
             <EmptyReport
               report={report}
               preset={selection.preset}
-              onIncludeOpen={() => setIsClosedOnly(false)}
+              onIncludeOpen={() => setClosedOnly(false)}
             />
           ) : (
             <ReportSections fullReport={report} allStations={allStations}>
               <OpenBalanceSwitch
                 openBalanceCount={report.openBalanceCount}
                 isClosedOnly={isClosedOnly}
-                onChange={setIsClosedOnly}
+                onChange={setClosedOnly}
               />
             </ReportSections>
           )
