@@ -117,7 +117,9 @@ export function parseDip(
       error: error ?? t('dips.errors.required'),
     };
   }
-  if (Big(volume).gt(tank.capacity)) {
+  // A tank's chart can end above its nominal capacity.
+  const maxChartVolume = tank.calibrationTable.at(-1)?.volume ?? '0';
+  if (Big(volume).gt(tank.capacity) && Big(volume).gt(maxChartVolume)) {
     const capacity = formatters.formatQuantity(tank.capacity, unit);
     return {
       tank,

@@ -75,7 +75,7 @@ function ReviewStep(): ReactNode {
     goBack();
   }
 
-  function submitCashDeclared(isConfirmed = false): Promise<void> {
+  function submitCashDeclared(confirmedCash?: number): Promise<void> {
     setCashToConfirm(null);
     return draft.submit({
       buildEdits: (entries) => {
@@ -89,7 +89,11 @@ function ReviewStep(): ReactNode {
           return null;
         }
         // Nothing was typed here, so this can be the second half of a double tap on Save.
-        if (canClose && !entries[cashRow.id] && !isConfirmed) {
+        if (
+          canClose &&
+          !entries[cashRow.id] &&
+          cashDeclared !== confirmedCash
+        ) {
           setCashToConfirm(cashDeclared);
           return null;
         }
@@ -193,7 +197,7 @@ function ReviewStep(): ReactNode {
             amount: formatCurrency(cashToConfirm, detail.station.currency),
           })}
           confirmLabel={t('review.close')}
-          onConfirm={() => submitCashDeclared(true)}
+          onConfirm={() => submitCashDeclared(cashToConfirm)}
           onCancel={() => setCashToConfirm(null)}
         />
       )}

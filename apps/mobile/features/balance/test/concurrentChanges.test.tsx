@@ -1,4 +1,4 @@
-import { createId } from '@forecount/domain';
+import { buildBalanceEdit, createId } from '@forecount/domain';
 import {
   buildClose,
   buildDeletion,
@@ -166,6 +166,26 @@ describe('unsaved sales', () => {
       { quantity: '2', unitPrice: '1200' },
     ]);
   });
+});
+
+it('asks again when cash declared changes during the confirmation of a close', async () => {
+  const buildDeclaration = (cashDeclared: number) =>
+    buildBalanceEdit(STATION_ID, TODAY, { cashDeclared });
+  const app = await renderWizard({
+    step: 'review',
+    edits: [...buildSavedSteps(), buildDeclaration(25_000)],
+  });
+  await pressButton('Close balance');
+  await app.pushEdits([buildDeclaration(10_000)], 'clerk');
+  await app.waitForSync();
+
+  await fireEvent.press(
+    within(screen.getByTestId('confirm-dialog')).getByRole('button', {
+      name: 'Close balance',
+    }),
+  );
+
+  expect(await screen.findByText(/100\.00 MAD of cash/)).toBeOnTheScreen();
 });
 
 it('shows a saved reading under its own product after the nozzle changes product', async () => {

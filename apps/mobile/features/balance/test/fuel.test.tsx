@@ -216,6 +216,16 @@ describe('tank dips', () => {
     expect(screen.getByLabelText('Volume, Tank 1')).toHaveDisplayValue('9,600');
   });
 
+  it('accepts a height whose charted volume exceeds the nominal capacity', async () => {
+    await renderWizard({ step: 'stock', edits: [buildTank('Tank 1', '9500')] });
+
+    await fillField('Height, Tank 1', '122');
+
+    expect(screen.getByTestId('stock-detail')).toHaveTextContent(
+      /Counted9,600/,
+    );
+  });
+
   it.each([
     ['Height, Tank 1', '126', 'This tank’s chart goes from 0 to 125 cm'],
     [

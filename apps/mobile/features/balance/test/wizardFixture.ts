@@ -70,13 +70,13 @@ export function buildNamedNozzle(name: string, initialReading: string) {
   });
 }
 
-export function buildTank(name: string) {
+export function buildTank(name: string, capacity = '10000') {
   return buildUpsert('tank', {
     stationId: STATION_ID,
     productId: PRODUCT_ID,
     name,
     archived: false,
-    capacity: '10000',
+    capacity,
     calibrationTable: [
       { height: '0', volume: '0' },
       { height: '120', volume: '9400' },
