@@ -42,7 +42,7 @@ export class SeededTestApp extends TestApp {
   }
 }
 
-interface RenderAppOptions {
+export interface RenderAppOptions {
   /** Null starts signed out. */
   login?: TestLoginName | null;
   /** Opens as its own screen in the organisation, to test a component or hook alone. */

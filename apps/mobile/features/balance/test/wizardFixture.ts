@@ -10,7 +10,7 @@ import {
 } from '@forecount/domain/test/stationFixture';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { renderApp, TODAY } from '@/test/renderApp';
+import { renderApp, type RenderAppOptions, TODAY } from '@/test/renderApp';
 import { pressButton } from '@/test/userActions';
 
 export const YESTERDAY = '2027-01-08';
@@ -20,12 +20,12 @@ export function getWizardPath(step: string, date = TODAY) {
   return `/balance/${STATION_ID}/${date}/${step}`;
 }
 
-type WizardOptions = NonNullable<Parameters<typeof renderApp>[0]> & {
+interface WizardOptions extends RenderAppOptions {
   step?: string;
   date?: string;
   station?: Parameters<typeof buildStation>[0];
   diesel?: Parameters<typeof buildProduct>[0];
-};
+}
 
 /** Opens the wizard of a MAD station with 100 L of Diesel at 10.00. */
 export function renderWizard({
