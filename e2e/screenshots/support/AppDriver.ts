@@ -6,7 +6,7 @@ import { buildTextPattern, type Language } from './translations';
 export type Label = string | RegExp;
 
 const SHEET_SELECTOR = '[aria-modal=true]';
-const IDLE_DURATION_MS = 150;
+const IDLE_DURATION_MS = 100;
 
 /** Operates the app in either language. */
 export class AppDriver {
