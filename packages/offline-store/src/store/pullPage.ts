@@ -10,6 +10,7 @@ import {
 
 import { deleteStubContent } from './balanceStubs';
 import type { ClockMeasurement } from './CorrectedClock';
+import { deferStockLineIndex } from './deferredIndex';
 import { clearResolvedFailures } from './failedOps';
 import { rebaseLocalChanges } from './localChanges';
 import { hasAcknowledgedOps, settleAcknowledgedOps } from './opQueue';
@@ -64,6 +65,7 @@ export async function storePullPage(
   clockMeasurement?: ClockMeasurement,
 ): Promise<void> {
   const isLastPage = !page.hasMore;
+  await deferStockLineIndex(tx, isLastPage);
   await updateSyncState(tx, {
     ...clockMeasurement,
     cursor: page.cursor,

@@ -1,5 +1,11 @@
 import type { ProductCategory, TankDip } from '@forecount/domain';
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 
 import { quantity, unitCost, unitPrice } from '../columns';
 import { balanceLineColumns, stationRecordColumns } from './sharedColumns';
@@ -43,6 +49,8 @@ export const stockLines = sqliteTable(
   'stock_lines',
   {
     ...balanceLineColumns,
+    /** Derived from the unique key below. It is not the primary key, so its index can be deferred. */
+    id: text().notNull(),
     productId: text().notNull(),
     closingCounted: quantity(),
     dips: text({ mode: 'json' }).$type<TankDip[]>(),
@@ -53,7 +61,12 @@ export const stockLines = sqliteTable(
     closingQuantity: quantity(),
   },
   (table) => [
-    index('stock_lines_station_date').on(table.stationId, table.date),
+    index('stock_lines_id').on(table.id),
+    uniqueIndex('stock_lines_station_date').on(
+      table.stationId,
+      table.date,
+      table.productId,
+    ),
     // The last three columns let reports add up a period without reading its rows.
     index('stock_lines_product_date').on(
       table.productId,
