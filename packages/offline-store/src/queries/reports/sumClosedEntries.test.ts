@@ -93,7 +93,7 @@ const filterArbitrary = fc
 const WRITERS = {
   replace: (tx: Transaction, balance: Balance) =>
     storeRecords(tx, 'balance', [balance]),
-  update: async (tx: Transaction, balance: Balance) => {
+  async update(tx: Transaction, balance: Balance) {
     await tx.db
       .update(balances)
       .set(balance)
