@@ -51,8 +51,12 @@ export function listDippedTanks(
   if (line === undefined || line.closingCounted === null) {
     return productTanks.filter((tank) => !tank.archived);
   }
-  return productTanks.filter((tank) =>
-    line.dips?.some(({ tankId }) => tankId === tank.id),
+  // Until the first close, a tank that was added after the dips needs its own.
+  const acceptsNewTanks = line.dips !== null && line.opening === null;
+  return productTanks.filter(
+    (tank) =>
+      (acceptsNewTanks && !tank.archived) ||
+      line.dips?.some(({ tankId }) => tankId === tank.id),
   );
 }
 

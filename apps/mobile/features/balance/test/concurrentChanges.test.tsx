@@ -1,6 +1,7 @@
 import { buildBalanceEdit, createId } from '@forecount/domain';
 import {
   buildClose,
+  buildCount,
   buildDeletion,
   buildDraft,
   buildNozzle,
@@ -21,6 +22,7 @@ import {
   buildPriceChange,
   buildSavedSteps,
   buildShift,
+  buildTank,
   renderWizard,
   saveSheet,
   saveStep,
@@ -186,6 +188,24 @@ it('asks again when cash declared changes during the confirmation of a close', a
   );
 
   expect(await screen.findByText(/100\.00 MAD of cash/)).toBeOnTheScreen();
+});
+
+it('takes the dip of a tank that is added after the other dips were saved', async () => {
+  const tank = buildTank('Tank 1');
+  const dips = [{ tankId: tank.recordId, height: null, volume: '60' }];
+  await renderWizard({
+    step: 'stock',
+    edits: [
+      tank,
+      buildDraft(TODAY),
+      buildCount(TODAY, '60', { dips }),
+      buildTank('Tank 2'),
+    ],
+  });
+
+  await fillField('Volume, Tank 2', '40');
+
+  expect(screen.getByTestId('stock-detail')).toHaveTextContent(/Counted100/);
 });
 
 it('shows a saved reading under its own product after the nozzle changes product', async () => {
