@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import supertest from 'supertest';
 import { afterAll, beforeEach, expect, it, onTestFinished } from 'vitest';
 
 import { createDataSource } from '../../src/database/dataSource';
+import { createImage } from '../support/images';
 import { createTestDatabase } from '../support/testDatabase';
 import {
   startInstance,
@@ -13,6 +16,7 @@ import {
   buildDraft,
   buildExpense,
   createSyncFixture,
+  STATION_ID,
   TODAY,
   type SyncFixture,
 } from './syncFixture';
@@ -118,6 +122,21 @@ it('reports the loss of a push that changed no record', async () => {
   await fixture.saveEdits([...steps, buildClose(TODAY)]);
   const restoredOwner = (await startBackupInstance())(fixture.owner);
   await fixture.saveEdits(steps);
+  const { cursor } = await fixture.pullPage();
+
+  expect(await fixture.pullPage(restoredOwner, cursor)).toMatchObject({
+    resetReason: 'server_restored',
+  });
+});
+
+it('reports the loss of a photo upload', async () => {
+  const { owner, organisationId } = fixture;
+  const restoredOwner = (await startBackupInstance())(owner);
+  await owner.api
+    .post('/receipts')
+    .query({ organisationId, stationId: STATION_ID, id: randomUUID() })
+    .attach('file', await createImage().jpeg().toBuffer(), 'photo.jpg')
+    .expect(200);
   const { cursor } = await fixture.pullPage();
 
   expect(await fixture.pullPage(restoredOwner, cursor)).toMatchObject({

@@ -85,7 +85,7 @@ export async function storePhoto(
   const { status } = await runOrganisationTransaction(
     dataSource.manager,
     target.organisationId,
-    async ({ manager }) => {
+    async ({ manager, ensureCommit }) => {
       // Access can change during a slow upload.
       const member = await authorizeUpload(context, manager, target);
       await insertPhoto(manager, {
@@ -94,6 +94,7 @@ export async function storePhoto(
         uploadedBy: userId,
         uploadedAt: getCurrentTime(),
       });
+      await ensureCommit();
       return member;
     },
   );
