@@ -46,8 +46,14 @@ function getRangeStartStyle({ fromDate, toDate }: DateRange): DateStyle {
 }
 
 export function createDateFormatters(language: Language): DateFormatters {
+  /** French writes "1er janvier", and every other day as a plain number. */
+  function addFirstDayOrdinal(text: string): string {
+    return language === 'fr' ? text.replace(/\b1 /, '1er ') : text;
+  }
+
   function formatDate(date: string, style: DateStyle = 'medium'): string {
-    return dayjs(date).locale(language).format(DATE_PATTERNS[style]);
+    const text = dayjs(date).locale(language).format(DATE_PATTERNS[style]);
+    return addFirstDayOrdinal(text);
   }
 
   return {
@@ -61,7 +67,8 @@ export function createDateFormatters(language: Language): DateFormatters {
       if (range.fromDate === range.toDate) {
         return end;
       }
-      return `${formatDate(range.fromDate, getRangeStartStyle(range))} – ${end}`;
+      const start = formatDate(range.fromDate, getRangeStartStyle(range));
+      return addFirstDayOrdinal(`${start} – ${end}`);
     },
     formatTime: (instant, timezone) =>
       getLocalTime(new Date(instant), timezone),
