@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { toast, Toaster as SonnerToaster } from 'sonner-native';
 
-import type { Action } from '../controls/Button';
+import { type Action, Button } from '../controls/Button';
 import { Icon } from '../primitives/Icon';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/ThemeProvider';
@@ -20,13 +20,17 @@ export function showToast(
 ): void {
   const toastId = toast[type](message, {
     duration: action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    action: action && {
-      label: action.label,
-      onClick: () => {
-        toast.dismiss(toastId);
-        action.onPress();
-      },
-    },
+    // The library's own button has no accessibility role.
+    action: action && (
+      <Button
+        variant="tinted"
+        label={action.label}
+        onPress={() => {
+          toast.dismiss(toastId);
+          action.onPress();
+        }}
+      />
+    ),
   });
 }
 
@@ -50,43 +54,26 @@ export function Toaster(): ReactNode {
         titleStyle: styles.title,
         textContainerStyle: styles.content,
         buttonsStyle: styles.buttons,
-        actionButtonStyle: styles.action,
-        actionButtonTextStyle: styles.actionLabel,
       }}
     />
   );
 }
 
-const useStyles = createStyles(
-  ({ colors, radius, sizes, spacing, typography }) => ({
-    container: { alignSelf: 'center', maxWidth: 440, width: '100%' },
-    toast: {
-      paddingVertical: spacing.md,
-      backgroundColor: colors.card,
-      borderColor: colors.divider,
-      borderRadius: radius.card,
-      borderWidth: 1,
-    },
-    title: {
-      ...typography.bodyMedium,
-      color: colors.text,
-      flex: 1,
-      fontWeight: 'normal',
-    },
-    content: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
-    buttons: { marginBottom: 0, marginTop: 0 },
-    action: {
-      backgroundColor: colors.tint,
-      borderRadius: radius.control,
-      borderWidth: 0,
-      justifyContent: 'center',
-      minHeight: sizes.touchTarget,
-      paddingHorizontal: spacing.lg,
-    },
-    actionLabel: {
-      ...typography.smallStrong,
-      color: colors.accent,
-      fontWeight: 'normal',
-    },
-  }),
-);
+const useStyles = createStyles(({ colors, radius, spacing, typography }) => ({
+  container: { alignSelf: 'center', maxWidth: 440, width: '100%' },
+  toast: {
+    paddingVertical: spacing.md,
+    backgroundColor: colors.card,
+    borderColor: colors.divider,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  title: {
+    ...typography.bodyMedium,
+    color: colors.text,
+    flex: 1,
+    fontWeight: 'normal',
+  },
+  content: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  buttons: { marginBottom: 0, marginTop: 0 },
+}));
