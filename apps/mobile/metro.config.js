@@ -3,5 +3,10 @@ require('promise.withresolvers/auto');
 
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
+const { getTransformOptions } = require('./metroTransformOptions');
+
 // Adds the debug ids that match crash reports to source maps.
-module.exports = getSentryExpoConfig(__dirname);
+const config = getSentryExpoConfig(__dirname);
+config.transformer.getTransformOptions = getTransformOptions;
+
+module.exports = config;

@@ -5,6 +5,8 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { getTransformOptions } = require('../metroTransformOptions');
+
 // Passes the dev server's port into the bundle.
 process.env.EXPO_PUBLIC_DEV_API_PORT = process.env.PORT ?? '3000';
 
@@ -16,5 +18,6 @@ config.watchFolders = [
 ];
 // expo-sqlite runs as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
+config.transformer.getTransformOptions = getTransformOptions;
 
 module.exports = config;
