@@ -68,10 +68,13 @@ function getParseErrorMessage(
 function getGroupingSeparator(
   { groupingSeparator, formatters }: FieldContext,
   { kind, maxDecimals }: DecimalRules,
+  text: string,
 ): string {
   const usesDecimalComma = formatters.formatDecimalInput('0.5') === '0,5';
   const allowsDotGrouping = kind === 'quantity' || maxDecimals < 2;
-  return usesDecimalComma && allowsDotGrouping ? '.' : groupingSeparator;
+  return text.includes('.') && usesDecimalComma && allowsDotGrouping
+    ? '.'
+    : groupingSeparator;
 }
 
 /** Turns typed text into a canonical decimal string. */
@@ -80,7 +83,6 @@ export function createDecimalField(
   rules: DecimalRules,
 ): z.ZodType<string, string> {
   const { t, formatters } = context;
-  const groupingSeparator = getGroupingSeparator(context, rules);
 
   return z.string().transform((text, refinement) => {
     function rejectText(message: string): never {
@@ -90,7 +92,7 @@ export function createDecimalField(
 
     const result = parseDecimalInput(text, {
       maxDecimals: rules.maxDecimals,
-      groupingSeparator,
+      groupingSeparator: getGroupingSeparator(context, rules, text),
     });
     if ('error' in result) {
       return rejectText(

@@ -80,6 +80,12 @@ describe('a dot before three digits on a French device', () => {
   });
 });
 
+it('keeps a comma ambiguous in French on a device that groups with commas', () => {
+  const { fields } = createFields('fr', ',');
+
+  expect(fields.quantity().safeParse('1,234').success).toBe(false);
+});
+
 it('refuses a note of 201 characters', () => {
   expect(listMessages(fields.note(), 'x'.repeat(201))).toEqual([
     'Use at most 200 characters',
