@@ -3,6 +3,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
+  '@formatjs',
   '@sentry',
   '@shopify/flash-list',
   'sonner-native',
