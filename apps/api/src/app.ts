@@ -25,7 +25,13 @@ export function createApp(
   app.set('etag', false);
   app.use(
     createRequestLogger(dependencies.logger),
-    helmet(),
+    helmet({
+      // The server sends no pages, so the policy allows nothing.
+      contentSecurityPolicy: {
+        useDefaults: false,
+        directives: { defaultSrc: ["'none'"] },
+      },
+    }),
     compression(COMPRESSION_OPTIONS),
   );
   app.use((_request, response, next) => {
