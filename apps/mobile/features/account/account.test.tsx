@@ -51,7 +51,9 @@ describe('settings', () => {
     await fillField('Organisation name', 'Atlas Energy');
     await pressButton('Save');
 
-    expect(await screen.findByText('Atlas Energy')).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /^Atlas Energy/ }),
+    ).toBeOnTheScreen();
   });
 
   it('switches to the stations and role of another organisation', async () => {

@@ -43,6 +43,7 @@ export function SwitchRow({
         </TextSlot>
       </Pressable>
       <Switch
+        accessible
         aria-label={label}
         value={value}
         onValueChange={onChange}
