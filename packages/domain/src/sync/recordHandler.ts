@@ -6,6 +6,7 @@ import {
   type RecordByEntity,
 } from '../records/entities';
 import { resolveConflict } from './conflicts';
+import { restoreDeletedShift } from './deletedShifts';
 import {
   getBalanceId,
   getStationId,
@@ -137,20 +138,6 @@ function checkBalancesOpen<E extends MergedEntity>(
   }
 }
 
-/** A deleted shift returns with its entry, which no step could otherwise show or order. */
-function restoreShift(
-  record: RecordByEntity[MergedEntity],
-  { records }: OpContext,
-): void {
-  if (
-    record.deletedAt === null &&
-    'shiftId' in record &&
-    record.shiftId !== null
-  ) {
-    records.updateFields('shift', record.shiftId, { deletedAt: null });
-  }
-}
-
 function storeChange<E extends MergedEntity>(
   rules: EntityRules<E>,
   change: ValidatedChange<E>,
@@ -163,7 +150,7 @@ function storeChange<E extends MergedEntity>(
   const createdBy =
     storedRecord?.createdBy ?? lateEntry?.createdBy ?? record.createdBy;
   context.records.put(rules.entity, { ...record, createdBy });
-  restoreShift(record, context);
+  restoreDeletedShift(record, context);
   if (lateEntry && isLateEntryDecidedBy(context, lateEntry, payload)) {
     resolveLateEntry(context, lateEntry);
   }
