@@ -48,7 +48,7 @@ it("formats an instant in the station's time zone", () => {
   const { formatDateTime } = createDateFormatters('fr');
 
   expect(formatDateTime('2027-07-31T22:30:00Z', 'Europe/Paris')).toBe(
-    '1 août 2027, 00:30',
+    '1er août 2027, 00:30',
   );
 });
 
