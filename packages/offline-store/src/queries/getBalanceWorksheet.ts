@@ -49,7 +49,7 @@ export async function getBalanceWorksheet(
       productsByName.filter((product) => product.category === category),
     ),
     priceChanges: sortPriceChanges(
-      await listCurrentPriceChanges(context, stationId, date),
+      await listCurrentPriceChanges(context, [stationId], date),
     ),
     nozzles: sortByName(detail.nozzles),
     tanks: sortByName(await context.reader.findRecords('tank', filter)),

@@ -26,7 +26,7 @@ it('lists the last earlier change and every change from the date on', async () =
 
   const changes = await store.read(
     listCurrentPriceChanges,
-    STATION_ID,
+    [STATION_ID],
     '2027-01-09',
   );
 

@@ -9,6 +9,7 @@ import {
   eq,
   getTableColumns,
   gte,
+  inArray,
   isNull,
   lt,
   max,
@@ -22,7 +23,7 @@ import type { QueryContext } from './queryContext';
 /** Lists, for each product, the changes that decide its price from the start of date on. */
 export async function listCurrentPriceChanges(
   { db }: QueryContext,
-  stationId: string,
+  stationIds: readonly string[],
   date: string,
 ): Promise<PriceChange[]> {
   const pastChanges = alias(priceChanges, 'past_changes');
@@ -31,7 +32,7 @@ export async function listCurrentPriceChanges(
     .from(pastChanges)
     .where(
       and(
-        eq(pastChanges.stationId, stationId),
+        eq(pastChanges.stationId, products.stationId),
         eq(pastChanges.productId, products.id),
         lt(pastChanges.effectiveDate, date),
         isNull(pastChanges.deletedAt),
@@ -43,8 +44,8 @@ export async function listCurrentPriceChanges(
     .crossJoin(priceChanges)
     .where(
       and(
-        eq(products.stationId, stationId),
-        eq(priceChanges.stationId, stationId),
+        inArray(products.stationId, stationIds),
+        eq(priceChanges.stationId, products.stationId),
         eq(priceChanges.productId, products.id),
         gte(
           priceChanges.effectiveDate,

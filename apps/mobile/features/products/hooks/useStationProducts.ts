@@ -45,7 +45,7 @@ export function useStationProducts(
     read: async (context) => {
       const products = await listProducts(context, station.id, now.date);
       const changesByProductId = groupItems(
-        await listCurrentPriceChanges(context, station.id, now.date),
+        await listCurrentPriceChanges(context, [station.id], now.date),
         (change) => change.productId,
       );
       return products.map((product) => {
