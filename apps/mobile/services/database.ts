@@ -17,7 +17,10 @@ export async function openDatabase(
 ): Promise<SqliteConnection> {
   const database = await openDatabaseAsync(fileName, options);
 
-  async function query(sql: string, params: SqlValue[]): Promise<SqlValue[][]> {
+  async function queryRows(
+    sql: string,
+    params: SqlValue[],
+  ): Promise<SqlValue[][]> {
     const statement = await database.prepareAsync(sql);
     try {
       const result =
@@ -34,9 +37,9 @@ export async function openDatabase(
   return {
     execute: (sql) => database.execAsync(sql),
     async run(sql, params) {
-      await query(sql, params);
+      await queryRows(sql, params);
     },
-    query,
+    query: queryRows,
     close: () => database.closeAsync(),
   };
 }

@@ -72,7 +72,7 @@ export async function openWorkspace({
   );
   engine.start();
 
-  async function close(): Promise<void> {
+  async function closeWorkspace(): Promise<void> {
     unsubscribeFromNetwork();
     appStateSubscription.remove();
     engine.stop();
@@ -91,6 +91,6 @@ export async function openWorkspace({
     organisationId,
     store,
     engine,
-    close,
+    close: closeWorkspace,
   };
 }
