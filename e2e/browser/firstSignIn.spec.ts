@@ -15,5 +15,7 @@ test('a new user creates an organisation that is still there after a reload', as
 
   await page.goto('/settings');
 
-  await expect(page.getByText('Sahara Fuel')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Sahara Fuel/ }),
+  ).toBeVisible();
 });
