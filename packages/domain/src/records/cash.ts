@@ -4,6 +4,7 @@ import {
   amountSchema,
   balanceLineShape,
   currencySchema,
+  dateSchema,
   idSchema,
   instantSchema,
   nameSchema,
@@ -68,6 +69,14 @@ export const shiftSchema = z.object({
 });
 export type Shift = z.infer<typeof shiftSchema>;
 
+/** What a customer owed before the station used the app. It is neither a sale nor cash. */
+export const openingDebtSchema = z.strictObject({
+  amount: positiveAmountSchema,
+  /** The date from which the debt ages. */
+  date: dateSchema,
+});
+export type OpeningDebt = z.infer<typeof openingDebtSchema>;
+
 const customerShape = {
   stationId: idSchema,
   name: nameSchema,
@@ -78,13 +87,16 @@ const customerShape = {
 
 export const customerPayloadSchema = z.strictObject({
   ...customerShape,
+  /** When absent, the stored value stays. */
+  openingDebt: openingDebtSchema.nullable().optional(),
   currency: currencySchema,
 });
 
 export const customerSchema = z.object({
   ...recordMetadataShape,
   ...customerShape,
-  /** Credit sales minus payments, open balances included; negative when prepaid. */
+  openingDebt: openingDebtSchema.nullable(),
+  /** openingDebt plus credit sales minus payments, open balances included; negative when prepaid. */
   amountOwed: z.int(),
 });
 export type Customer = z.infer<typeof customerSchema>;

@@ -44,6 +44,8 @@ export const productSchema = z.object({
   /** Closing quantity at stockDate, or initialStock while stockDate is null. */
   currentStock: computedQuantitySchema,
   stockDate: dateSchema.nullable(),
+  /** True once a quantity is recorded in unit, which then cannot change. */
+  unitLocked: z.boolean(),
 });
 export type Product = z.infer<typeof productSchema>;
 

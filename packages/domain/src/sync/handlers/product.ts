@@ -13,6 +13,7 @@ export const handleProductOp = createRecordHandler({
         ? storedRecord.currentStock
         : fields.initialStock,
       stockDate: storedRecord?.stockDate ?? null,
+      unitLocked: storedRecord?.unitLocked ?? false,
     };
   },
 });

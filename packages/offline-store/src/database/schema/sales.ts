@@ -1,6 +1,7 @@
 import type {
   CustomerPayment,
   FuelPayment,
+  OpeningDebt,
   PaymentMethod,
 } from '@forecount/domain';
 import { isNotNull } from 'drizzle-orm';
@@ -57,6 +58,7 @@ export const customers = sqliteTable('customers', {
   creditLimit: integer(),
   archived: integer({ mode: 'boolean' }).notNull(),
   amountOwed: integer().notNull(),
+  openingDebt: text({ mode: 'json' }).$type<OpeningDebt>(),
 });
 
 export const customerPayments = sqliteTable(

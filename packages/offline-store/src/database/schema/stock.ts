@@ -23,6 +23,7 @@ export const products = sqliteTable(
     archived: integer({ mode: 'boolean' }).notNull(),
     currentStock: quantity().notNull(),
     stockDate: text(),
+    unitLocked: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [index('products_station').on(table.stationId)],
 );

@@ -20,4 +20,7 @@ export class CustomerEntity extends StationRecordEntity implements Customer {
 
   @Column('bigint')
   amountOwed: number;
+
+  @Column('json', { nullable: true })
+  openingDebt: Customer['openingDebt'];
 }

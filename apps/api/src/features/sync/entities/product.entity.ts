@@ -32,4 +32,7 @@ export class ProductEntity extends StationRecordEntity implements Product {
 
   @Column('date', { nullable: true })
   stockDate: string | null;
+
+  @Column('boolean', { default: false })
+  unitLocked: boolean;
 }
