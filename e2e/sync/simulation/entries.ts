@@ -138,11 +138,12 @@ export const entryBuilders: Record<
       id,
     );
   },
-  customer({ id, stationId, name }) {
+  customer({ id, choices, stationId, name, amount, date }) {
+    const openingDebt = choices.pickBoolean() ? { amount, date } : null;
     const fields = { note: '', creditLimit: null, archived: false };
     return buildUpsert(
       'customer',
-      { ...fields, stationId, name, currency: CURRENCY },
+      { ...fields, stationId, name, openingDebt, currency: CURRENCY },
       id,
     );
   },

@@ -66,6 +66,7 @@ function changePayload({ choices }: Run, payload: Record<string, unknown>) {
     name: `Name ${number}`,
     amount: number,
     cashCounted: number,
+    openingDebt: number % 3 === 0 ? null : { amount: number, date: DATES[0] },
     quantity: String(number / 100),
     unitPrice: String(number / 10),
     unitCost: String(number),

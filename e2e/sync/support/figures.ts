@@ -184,9 +184,10 @@ export function expectConsistentFigures(snapshot: Snapshot) {
       }
     }
   }
-  for (const { id: customerId, amountOwed } of snapshot.customer) {
+  for (const { id: customerId, amountOwed, openingDebt } of snapshot.customer) {
     expect(amountOwed, `amountOwed of customer ${customerId}`).toBe(
-      sumEntries(selectRecords(snapshot.saleLine, { customerId })) +
+      (openingDebt?.amount ?? 0) +
+        sumEntries(selectRecords(snapshot.saleLine, { customerId })) +
         sumEntries(selectRecords(snapshot.fuelPayment, { customerId })) -
         sumEntries(selectRecords(snapshot.customerPayment, { customerId })),
     );

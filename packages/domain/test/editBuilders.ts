@@ -20,6 +20,7 @@ export const [MONDAY, TUESDAY, WEDNESDAY] = [
 export const STATION_ID = createId();
 export const PRODUCT_ID = createId();
 export const NOZZLE_ID = createId();
+export const CUSTOMER_ID = createId();
 
 export const OWNER: Member = {
   userId: createId(),
@@ -84,6 +85,22 @@ export function buildProduct(
       ...overrides,
     },
     id,
+  );
+}
+
+export function buildCustomer(overrides: Overrides<'customer'> = {}) {
+  return buildUpsert(
+    'customer',
+    {
+      stationId: STATION_ID,
+      name: 'Atlas Taxis',
+      note: '',
+      creditLimit: null,
+      archived: false,
+      currency: 'MAD',
+      ...overrides,
+    },
+    CUSTOMER_ID,
   );
 }
 

@@ -95,12 +95,16 @@ export function buildStationSetup(station: DemoStation, now: Date): DemoEntry {
     ...station.products.flatMap((product) =>
       buildProductSetup(station, product, now),
     ),
-    ...station.customers.map(({ id, name, note, creditLimit }) =>
+    ...station.customers.map(({ id, name, note, creditLimit, openingDebt }) =>
       buildUpsert('customer', id, {
         stationId,
         name,
         note,
         creditLimit,
+        openingDebt: openingDebt && {
+          amount: openingDebt.amount,
+          date: getDemoDay(station, now, openingDebt.daysAgo).date,
+        },
         archived: false,
         currency,
       }),

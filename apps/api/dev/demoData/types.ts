@@ -74,6 +74,7 @@ export interface DemoCustomer {
   name: string;
   note: string;
   creditLimit: number | null;
+  openingDebt?: { amount: number; daysAgo: number };
   purchase: Recurrence;
   payment: Recurrence & { method: Exclude<PaymentMethod, 'credit'> };
 }

@@ -41,6 +41,7 @@ export function buildEntitySamples(
     name: 'Taxis',
     note: '',
     creditLimit: 1_000_000_000_000,
+    openingDebt: { amount: 1_000_000_000_000, date: '2026-11-30' },
     archived: false,
     currency,
   });

@@ -10,10 +10,14 @@ function buildCredit(ageInDays: number, amount: number) {
   return { date: addDays(TODAY, -ageInDays), amount };
 }
 
+function buildAccount(amountOwed: number) {
+  return { amountOwed, openingDebt: null };
+}
+
 it('settles the oldest sales first', () => {
   const sales = [buildCredit(70, 1000), buildCredit(10, 500)];
 
-  expect(calculateAgeing(300, sales, TODAY)).toEqual({
+  expect(calculateAgeing(buildAccount(300), sales, TODAY)).toEqual({
     ...NO_DEBT,
     under30: 300,
   });
@@ -22,7 +26,7 @@ it('settles the oldest sales first', () => {
 it('keeps the unpaid part of an old sale in its bucket', () => {
   const sales = [buildCredit(70, 1000), buildCredit(10, 500)];
 
-  expect(calculateAgeing(900, sales, TODAY)).toEqual({
+  expect(calculateAgeing(buildAccount(900), sales, TODAY)).toEqual({
     ...NO_DEBT,
     under30: 500,
     from60: 400,
@@ -42,12 +46,24 @@ it.each([
     ({ date }) => date >= getAgeingStartDate(TODAY),
   );
 
-  expect(calculateAgeing(100, sales, TODAY)).toEqual({
+  expect(calculateAgeing(buildAccount(100), sales, TODAY)).toEqual({
     ...NO_DEBT,
     [bucket]: 100,
   });
 });
 
 it('has no debt to age for a customer who paid in advance', () => {
-  expect(calculateAgeing(-200, [buildCredit(5, 100)], TODAY)).toEqual(NO_DEBT);
+  expect(
+    calculateAgeing(buildAccount(-200), [buildCredit(5, 100)], TODAY),
+  ).toEqual(NO_DEBT);
+});
+
+it('ages the unpaid part of the opening debt from its date', () => {
+  const account = { amountOwed: 900, openingDebt: buildCredit(45, 1000) };
+
+  expect(calculateAgeing(account, [buildCredit(10, 500)], TODAY)).toEqual({
+    ...NO_DEBT,
+    under30: 500,
+    from30: 400,
+  });
 });

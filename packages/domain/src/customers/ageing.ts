@@ -1,5 +1,6 @@
 import { addDays } from '../dates/calendar';
 import { calculateTotal } from '../money/amounts';
+import type { Customer } from '../records/cash';
 
 /** Ages in days, newest first. */
 export const AGEING_BUCKETS = [
@@ -21,18 +22,20 @@ export function getAgeingStartDate(today: string): string {
 /**
  * Payments settle the oldest sales first, so amountOwed consists of the newest
  * sales. The part that the last 90 days do not explain is older than they are.
+ * openingDebt ages like a sale of its date.
  */
 export function calculateAgeing(
-  amountOwed: number,
+  { amountOwed, openingDebt }: Pick<Customer, 'amountOwed' | 'openingDebt'>,
   creditSales: readonly { date: string; amount: number }[],
   today: string,
 ): Ageing {
   const debt = Math.max(amountOwed, 0);
+  const charges = openingDebt ? [openingDebt, ...creditSales] : creditSales;
 
   function calculateDebtUnder(dayCount: number): number {
     const cutoffDate = addDays(today, -dayCount);
-    const sales = creditSales.filter(({ date }) => date > cutoffDate);
-    return Math.min(debt, calculateTotal(sales));
+    const recentCharges = charges.filter(({ date }) => date > cutoffDate);
+    return Math.min(debt, calculateTotal(recentCharges));
   }
 
   const under30 = calculateDebtUnder(30);

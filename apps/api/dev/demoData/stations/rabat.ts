@@ -144,6 +144,7 @@ export const RABAT: DemoStation = {
       name: 'BTP Chellah',
       note: 'Ask for a signed voucher',
       creditLimit: 2_500_000,
+      openingDebt: { amount: 650_000, daysAgo: 120 },
       purchase: { amount: 180_000, intervalDays: 5 },
       payment: { amount: 400_000, intervalDays: 50, method: 'cheque' },
     },

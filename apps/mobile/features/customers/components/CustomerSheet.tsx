@@ -5,12 +5,14 @@ import {
   type Station,
 } from '@forecount/domain';
 import { FormSheet, useAppForm } from '@forecount/ui';
+import { useSelector } from '@tanstack/react-form';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useFormatters } from '@/formatting/useFormatters';
 import { useFieldSchemas } from '@/forms/useFieldSchemas';
+import { useBusinessDate } from '@/workspace/useBusinessDate';
 import { useSaveEdits } from '@/workspace/useSaveEdits';
 
 import { useCustomers } from '../hooks/useCustomers';
@@ -25,14 +27,16 @@ interface CustomerSheetProps {
 }
 
 export function CustomerSheet({
-  station: { id: stationId, currency },
+  station,
   customer,
   onSaved,
   onClose,
 }: CustomerSheetProps): ReactNode {
+  const { id: stationId, currency } = station;
   const { t } = useTranslation(['customers', 'common']);
   const { formatCurrencyInput } = useFormatters();
   const fields = useFieldSchemas();
+  const today = useBusinessDate(station);
   const { data: customers = [] } = useCustomers(stationId);
   const { saveEdits, errorMessage } = useSaveEdits();
   const [isArchiving, setIsArchiving] = useState(false);
@@ -44,6 +48,8 @@ export function CustomerSheet({
     defaultValues: {
       name: customer?.name ?? '',
       creditLimit: formatCurrencyInput(customer?.creditLimit ?? null, currency),
+      debtAmount: formatCurrencyInput(customer?.openingDebt?.amount, currency),
+      debtDate: customer?.openingDebt?.date ?? today,
       note: customer?.note ?? '',
     },
   }));
@@ -53,16 +59,25 @@ export function CustomerSheet({
     return name === defaultValues.name || !findByName(otherCustomers, name);
   }
 
+  const optionalAmount = fields.optional(
+    fields.amount(currency, { allowZero: true }),
+  );
   const schema = z.object({
     name: fields.name().refine(isNameAvailable, t('form.duplicateName')),
-    creditLimit: fields.optional(fields.amount(currency, { allowZero: true })),
+    creditLimit: optionalAmount,
+    debtAmount: optionalAmount,
+    debtDate: z.string(),
     note: fields.note(),
   });
   const form = useAppForm({
     defaultValues,
     validators: { onDynamic: schema },
     onSubmit: async ({ value }) => {
-      const payload = { ...schema.parse(value), stationId, currency, archived };
+      const { debtAmount, debtDate, ...values } = schema.parse(value);
+      const openingDebt = debtAmount
+        ? { amount: debtAmount, date: debtDate }
+        : null;
+      const payload = { ...values, openingDebt, stationId, currency, archived };
       const isSaved = await saveEdits([
         { entity: 'customer', op: 'upsert', recordId, baseOpId, payload },
       ]);
@@ -72,6 +87,10 @@ export function CustomerSheet({
       }
     },
   });
+  const hasDebt = useSelector(
+    form.store,
+    (state) => state.values.debtAmount.trim() !== '',
+  );
   const archiveAction = {
     label: t('common:actions.archive'),
     onPress: () => setIsArchiving(true),
@@ -97,10 +116,30 @@ export function CustomerSheet({
             label={t('creditLimit')}
             hint={t('form.creditLimitHint')}
             unit={currency}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="debtAmount">
+        {(field) => (
+          <field.NumberField
+            label={t('openingDebt')}
+            hint={t('form.openingDebtHint')}
+            unit={currency}
             returnKeyType="done"
           />
         )}
       </form.AppField>
+      {hasDebt && (
+        <form.AppField name="debtDate">
+          {(field) => (
+            <field.DateField
+              label={t('form.openingDebtDate')}
+              hint={t('form.openingDebtDateHint')}
+              max={today}
+            />
+          )}
+        </form.AppField>
+      )}
       <form.AppField name="note">
         {(field) => (
           <field.TextField

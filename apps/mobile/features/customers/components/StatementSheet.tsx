@@ -109,8 +109,13 @@ function StatementTotals({
 }: StatementTotalsProps): ReactNode {
   const { t } = useTranslation('customers');
   const { formatCurrency } = useFormatters();
-  const { openingBalance, totalSales, totalPayments, closingBalance } =
-    statement;
+  const {
+    openingBalance,
+    openingDebtAmount,
+    totalSales,
+    totalPayments,
+    closingBalance,
+  } = statement;
 
   return (
     <DividedRows>
@@ -119,6 +124,13 @@ function StatementTotals({
         label={t('statement.openingBalance')}
         value={formatCurrency(openingBalance, currency)}
       />
+      {openingDebtAmount > 0 && (
+        <KeyValueRow
+          padded
+          label={t('openingDebt')}
+          value={prependSign('+', formatCurrency(openingDebtAmount, currency))}
+        />
+      )}
       <KeyValueRow
         padded
         label={t('statement.sales')}

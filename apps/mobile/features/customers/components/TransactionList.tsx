@@ -67,7 +67,7 @@ export function TransactionList({
     entity,
     record,
     isClosed,
-  }: CustomerTransaction): void {
+  }: Exclude<CustomerTransaction, { entity: 'openingDebt' }>): void {
     if (
       entity === 'customerPayment' &&
       !isClosed &&
@@ -100,7 +100,11 @@ export function TransactionList({
           <TransactionRow
             transaction={item}
             currency={station.currency}
-            onPress={() => openTransaction(item)}
+            onPress={
+              item.entity === 'openingDebt'
+                ? undefined
+                : () => openTransaction(item)
+            }
           />
         )
       }

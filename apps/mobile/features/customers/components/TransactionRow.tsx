@@ -17,6 +17,7 @@ const ICONS: Record<CustomerTransaction['entity'], IconName> = {
   saleLine: 'tag-outline',
   fuelPayment: 'gas-station-outline',
   customerPayment: 'cash-check',
+  openingDebt: 'history',
 };
 
 interface TransactionRowProps extends Pick<

@@ -19,6 +19,9 @@ export function useDescribeTransaction(): (
     if (transaction.entity === 'fuelPayment') {
       return t('transactions.fuel');
     }
+    if (transaction.entity === 'openingDebt') {
+      return t('openingDebt');
+    }
     const { product, record } = transaction;
     return product
       ? `${product.name} · ${formatQuantity(record.quantity, product.unit)}`

@@ -50,13 +50,14 @@ function listStatementRows(
     },
     ...lines.map(({ transaction, runningBalance }) => {
       const { date, reference, amount } = transaction.record;
-      const isPayment = transaction.entity === 'customerPayment';
+      const { entity } = transaction;
+      const isSale = entity === 'saleLine' || entity === 'fuelPayment';
       return {
         date,
         description: describeTransaction(transaction),
         reference,
-        sale: isPayment ? null : amount,
-        payment: isPayment ? amount : null,
+        sale: isSale ? amount : null,
+        payment: entity === 'customerPayment' ? amount : null,
         balance: runningBalance,
       };
     }),
@@ -110,8 +111,13 @@ export function renderStatementHtml(
   const { t, language, formatters, issuer, currency, today } = context;
   const { formatAmount, formatCurrency, formatDate, formatDateRange } =
     formatters;
+  const debtFigure = {
+    label: t('openingDebt'),
+    amount: statement.openingDebtAmount,
+  };
   const figures = [
     { label: t('statement.openingBalance'), amount: statement.openingBalance },
+    ...(debtFigure.amount > 0 ? [debtFigure] : []),
     { label: t('statement.sales'), amount: statement.totalSales },
     { label: t('statement.payments'), amount: statement.totalPayments },
     { label: t('statement.closingBalance'), amount: statement.closingBalance },

@@ -144,3 +144,19 @@ test('a replaced photo is a change without ids', () => {
     },
   ]);
 });
+
+test('a changed opening debt shows its amount and date', () => {
+  const openingDebt = { amount: 50_000, date: '2026-11-25' };
+  expect(
+    describeEntryChanges(
+      buildEntry('customer', { currency: 'MAD', openingDebt: null }),
+      buildEntry('customer', { currency: 'MAD', openingDebt }),
+      createContext(),
+    ),
+  ).toMatchObject([
+    {
+      label: 'Earlier debt',
+      nextText: expect.stringMatching(/^500\.00\sMAD since 25\sNov\s2026$/),
+    },
+  ]);
+});

@@ -4,6 +4,7 @@ import {
   dateSchema,
   EXPENSE_CATEGORIES,
   METER_BOUNDARIES,
+  openingDebtSchema,
   paymentMethodSchema,
   PRODUCT_CATEGORIES,
   STATION_FEATURES,
@@ -126,6 +127,12 @@ export const FIELD_FORMATTERS = {
   cashDeclared: formatAmount,
   cashCounted: formatAmount,
   creditLimit: formatAmount,
+  openingDebt: defineFormatter(openingDebtSchema, ({ amount, date }, context) =>
+    context.t('values.debt', {
+      amount: formatAmount(amount, context),
+      date: formatDate(date, context),
+    }),
+  ),
   deliveryNoteQuantity: formatQuantity,
   initialStock: formatQuantity,
   lowStockThreshold: formatQuantity,

@@ -6,9 +6,11 @@ import {
   type RecordEdit,
 } from '@forecount/domain';
 import {
+  buildCustomer,
   buildDraft,
   buildSale,
   buildUpsert,
+  CUSTOMER_ID,
   getBalanceId,
   MONDAY,
   STATION_ID,
@@ -25,7 +27,6 @@ import {
   listUnassignedCreditSales,
 } from './listCustomerTransactions';
 
-const CUSTOMER_ID = createId();
 const OLD_DATE = addDays(WEDNESDAY, -120);
 const WEEK = { fromDate: MONDAY, toDate: WEDNESDAY };
 
@@ -65,18 +66,7 @@ function buildFuelCredit(
 /** The customer owes 1000 + 500 − 200 + 40. */
 function openCustomerStore(...edits: RecordEdit[]) {
   return openStationStore(
-    buildUpsert(
-      'customer',
-      {
-        stationId: STATION_ID,
-        name: 'Atlas Taxis',
-        note: '',
-        creditLimit: null,
-        archived: false,
-        currency: 'MAD',
-      },
-      CUSTOMER_ID,
-    ),
+    buildCustomer(),
     ...buildClosedDay(OLD_DATE, buildCreditSale(OLD_DATE, 1000)),
     buildDraft(TUESDAY),
     buildFuelCredit(TUESDAY, 500),
@@ -164,6 +154,36 @@ describe('getCustomerStatement', () => {
       lines: [{ runningBalance: 1500 }, { runningBalance: 1300 }],
     });
   });
+
+  it.each([
+    ['before', OLD_DATE, [1300, 0, 1600]],
+    ['on the first day of', MONDAY, [1000, 300, 1600]],
+    ['on the last day of', TUESDAY, [1000, 300, 1600]],
+    ['after', WEDNESDAY, [1000, 0, 1300]],
+  ])(
+    'keeps an opening debt %s the period out of the sales',
+    async (
+      _position,
+      date,
+      [openingBalance, openingDebtAmount, closingBalance],
+    ) => {
+      const { store } = await openCustomerStore(
+        buildCustomer({ openingDebt: { amount: 300, date } }),
+      );
+
+      expect(
+        await store.read(getCustomerStatement, CUSTOMER_ID, {
+          fromDate: MONDAY,
+          toDate: TUESDAY,
+        }),
+      ).toMatchObject({
+        openingBalance,
+        openingDebtAmount,
+        totalSales: 500,
+        closingBalance,
+      });
+    },
+  );
 });
 
 describe('listUnassignedCreditSales', () => {

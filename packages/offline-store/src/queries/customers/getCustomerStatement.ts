@@ -28,6 +28,8 @@ export interface CustomerStatement {
   customer: Customer;
   dateRange: DateRange;
   openingBalance: number;
+  /** The customer's openingDebt when it is dated within dateRange, else 0. */
+  openingDebtAmount: number;
   totalSales: number;
   totalPayments: number;
   closingBalance: number;
@@ -55,8 +57,12 @@ async function calculateOpeningBalance(
     return calculateTotal(rows);
   }
 
+  const { amountOwed, openingDebt } = customer;
+  const laterDebtAmount =
+    openingDebt && openingDebt.date >= fromDate ? openingDebt.amount : 0;
   return (
-    customer.amountOwed -
+    amountOwed -
+    laterDebtAmount -
     (await sumLaterAmounts(saleLines)) -
     (await sumLaterAmounts(fuelPayments)) +
     (await sumLaterAmounts(customerPayments))
@@ -82,25 +88,32 @@ export async function getCustomerStatement(
     dateRange,
   });
 
-  let totalSales = 0;
-  let totalPayments = 0;
+  function sumTransactions(
+    ...entities: CustomerTransaction['entity'][]
+  ): number {
+    return calculateTotal(
+      transactions
+        .filter(({ entity }) => entities.includes(entity))
+        .map(({ record }) => record),
+    );
+  }
+
+  let runningBalance = openingBalance;
   const lines: StatementLine[] = [];
   for (const transaction of transactions.reverse()) {
-    if (transaction.entity === 'customerPayment') {
-      totalPayments += transaction.record.amount;
-    } else {
-      totalSales += transaction.record.amount;
-    }
-    const runningBalance = openingBalance + totalSales - totalPayments;
+    const { entity, record } = transaction;
+    runningBalance +=
+      entity === 'customerPayment' ? -record.amount : record.amount;
     lines.push({ transaction, runningBalance });
   }
   return {
     customer,
     dateRange,
     openingBalance,
-    totalSales,
-    totalPayments,
-    closingBalance: openingBalance + totalSales - totalPayments,
+    openingDebtAmount: sumTransactions('openingDebt'),
+    totalSales: sumTransactions('saleLine', 'fuelPayment'),
+    totalPayments: sumTransactions('customerPayment'),
+    closingBalance: runningBalance,
     lines,
   };
 }

@@ -3,6 +3,7 @@ import {
   type CustomerPayment,
   type DateRange,
   type FuelPayment,
+  type OpeningDebt,
   type Product,
   type SaleLine,
 } from '@forecount/domain';
@@ -15,6 +16,7 @@ import {
   products,
   saleLines,
 } from '../../database/schema';
+import { getRecord } from '../getRecord';
 import type { QueryContext } from '../queryContext';
 
 export type CreditSale =
@@ -28,7 +30,12 @@ export type CreditSale =
 
 export type CustomerTransaction =
   | CreditSale
-  | { entity: 'customerPayment'; record: CustomerPayment; isClosed: boolean };
+  | { entity: 'customerPayment'; record: CustomerPayment; isClosed: boolean }
+  | {
+      entity: 'openingDebt';
+      /** id is the customer's. */
+      record: OpeningDebt & { id: string; reference: '' };
+    };
 
 export type TransactionTable =
   | typeof customerPayments
@@ -95,7 +102,24 @@ async function findPayments(
   return rows.map((row) => ({ ...row, entity: 'customerPayment' }));
 }
 
-/** Lists a customer's credit sales and payments, newest first. */
+async function findOpeningDebt(
+  context: QueryContext,
+  customerId: string,
+  dateRange: DateRange | undefined,
+): Promise<CustomerTransaction[]> {
+  const debt = (await getRecord(context, 'customer', customerId))?.openingDebt;
+  if (
+    !debt ||
+    (dateRange &&
+      (debt.date < dateRange.fromDate || debt.date > dateRange.toDate))
+  ) {
+    return [];
+  }
+  const record = { ...debt, id: customerId, reference: '' } as const;
+  return [{ entity: 'openingDebt', record }];
+}
+
+/** Lists a customer's credit sales, payments and opening debt, newest first. */
 export async function listCustomerTransactions(
   context: QueryContext,
   customerId: string,
@@ -109,7 +133,8 @@ export async function listCustomerTransactions(
     );
   const sales = await findCreditSales(context, buildCondition, limit);
   const payments = await findPayments(context, buildCondition, limit);
-  return sortNewestFirst([...sales, ...payments]).slice(0, limit);
+  const debts = await findOpeningDebt(context, customerId, dateRange);
+  return sortNewestFirst([...sales, ...payments, ...debts]).slice(0, limit);
 }
 
 /** Lists the credit sales of a period that name no customer, newest first. */

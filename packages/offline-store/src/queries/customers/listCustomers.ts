@@ -88,7 +88,7 @@ export async function listCustomerAccounts(
   return stationCustomers.map((customer) => ({
     ...customer,
     ageing: calculateAgeing(
-      customer.amountOwed,
+      customer,
       salesByCustomerId.get(customer.id) ?? [],
       today,
     ),
