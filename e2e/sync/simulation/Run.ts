@@ -1,3 +1,4 @@
+import { openNodeConnection } from '@forecount/offline-store/test/nodeConnection';
 import type { RecordEdit, Role } from '@forecount/domain';
 import { MONDAY } from '@forecount/domain/test/stationFixture';
 import {
@@ -11,7 +12,6 @@ import type { Server, User } from '../support/server';
 import type { Choices } from './Choices';
 import { entryBuilders, openForm } from './entries';
 import { SavedOpLog } from './SavedOpLog';
-import { openMemoryConnection } from './memoryConnection';
 
 export interface DevicePlan {
   role: Role;
@@ -52,7 +52,7 @@ export class Run {
       if (role !== 'owner') {
         await this.organisation.addMember(user, role, this.pickStationIds());
       }
-      const connection = openMemoryConnection();
+      const connection = openNodeConnection();
       this.connections.push(connection);
       const device = await Device.open({
         server: this.server,

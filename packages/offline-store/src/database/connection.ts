@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null;
 
-/** A connection to SQLite 3.45 or later. The store never runs two calls at the same time. */
+/** A connection to SQLite 3.51 or later. The store never runs two calls at the same time. */
 export interface SqliteConnection {
   /** Runs one or more statements that have no parameters. */
   execute(sql: string): Promise<void>;
