@@ -10,7 +10,7 @@ import {
 
 import { deleteStubContent } from './balanceStubs';
 import type { ClockMeasurement } from './CorrectedClock';
-import { deferStockLineIndex } from './deferredIndex';
+import { deferIndexes } from './deferredIndexes';
 import { clearResolvedFailures } from './failedOps';
 import { rebaseLocalChanges } from './localChanges';
 import { hasAcknowledgedOps, settleAcknowledgedOps } from './opQueue';
@@ -65,7 +65,7 @@ export async function storePullPage(
   clockMeasurement?: ClockMeasurement,
 ): Promise<void> {
   const isLastPage = !page.hasMore;
-  await deferStockLineIndex(tx, isLastPage);
+  await deferIndexes(tx, isLastPage);
   await updateSyncState(tx, {
     ...clockMeasurement,
     cursor: page.cursor,
