@@ -35,7 +35,7 @@ export const summaryEntries = sqliteView('summary_entries', {
   coalesce(entry.value ->> '$.productId', entry.value ->> '$.paymentMethod', entry.value ->> '$.category') as key,
   entry.value ->> '$.amount' as amount,
   cast(round(coalesce(entry.value ->> '$.quantity', 0) * ${sql.raw(String(10 ** QUANTITY_DECIMALS))}) as integer) as quantity
-from balances, json_each(summary) as list, json_each(list.value) as entry
+from balances, jsonb_each(summary) as list, jsonb_each(list.value) as entry
 where status = 'closed' and deleted_at is null
   and list.key in ('salesByProduct', 'salesByPaymentMethod', 'expensesByCategory')`);
 
