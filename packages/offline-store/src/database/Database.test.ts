@@ -24,10 +24,44 @@ function insertNote(database: Database, text: string) {
 }
 
 function listNotes(database: Database) {
-  return database.runExclusive(({ db }) => db.values(sql`select * from notes`));
+  return database.runRead(({ db }) => db.values(sql`select * from notes`));
 }
 
 describe('Database', () => {
+  it('runs a query that one read repeats only once', async () => {
+    const connection = new RecordingConnection();
+    const database = await openDatabase(connection);
+
+    const statementCount = await connection.countStatements(() =>
+      database.runRead(async ({ db }) => {
+        await db.values(sql`select * from notes`);
+        await db.values(sql`select * from notes`);
+      }),
+    );
+
+    expect(statementCount).toBe(1);
+  });
+
+  it('separates the queries of one read by their parameters', async () => {
+    const database = await openDatabase();
+
+    const results = await database.runRead(async ({ db }) => [
+      await db.values(sql`select ${1}`),
+      await db.values(sql`select ${'1'}`),
+    ]);
+
+    expect(results).toEqual([[[1]], [['1']]]);
+  });
+
+  it('shows a write to the read that follows it', async () => {
+    const database = await openDatabase();
+    await listNotes(database);
+
+    await insertNote(database, 'first');
+
+    expect(await listNotes(database)).toEqual([['first']]);
+  });
+
   it('hides the writes of a failing transaction from a concurrent read', async () => {
     const database = await openDatabase();
 

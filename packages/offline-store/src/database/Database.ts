@@ -47,9 +47,15 @@ export class Database {
   private readonly session: DatabaseSession;
   private lastTask: Promise<unknown> = Promise.resolve();
   private closePromise: Promise<void> | null = null;
+  /** The results of the running runRead task; null during any other task. */
+  private rowsByQuery: Map<string, Promise<SqlValue[][]>> | null = null;
 
-  constructor(connection: SqliteConnection) {
-    this.session = createSession(wrapDriverErrors(connection));
+  constructor(driverConnection: SqliteConnection) {
+    const connection = wrapDriverErrors(driverConnection);
+    this.session = createSession({
+      ...connection,
+      query: (sql, params) => this.queryRows(connection, sql, params),
+    });
   }
 
   async runExclusive<Result>(
@@ -66,6 +72,20 @@ export class Database {
       // The message of Drizzle's wrapper lists the bound values.
       throw error instanceof DrizzleQueryError ? error.cause : error;
     }
+  }
+
+  /** task must not write, because each distinct query of it runs only once. */
+  runRead<Result>(
+    task: (session: DatabaseSession) => Promise<Result>,
+  ): Promise<Result> {
+    return this.runExclusive(async (session) => {
+      this.rowsByQuery = new Map();
+      try {
+        return await task(session);
+      } finally {
+        this.rowsByQuery = null;
+      }
+    });
   }
 
   /** onCommit runs before the next task starts. */
@@ -95,5 +115,19 @@ export class Database {
       connection.close(),
     );
     return this.closePromise;
+  }
+
+  private queryRows(
+    connection: SqliteConnection,
+    sql: string,
+    params: SqlValue[],
+  ): Promise<SqlValue[][]> {
+    if (!this.rowsByQuery) {
+      return connection.query(sql, params);
+    }
+    const key = sql + JSON.stringify(params);
+    const rows = this.rowsByQuery.get(key) ?? connection.query(sql, params);
+    this.rowsByQuery.set(key, rows);
+    return rows;
   }
 }

@@ -22,6 +22,7 @@ import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { isInList } from './columns';
 import { entityTables } from './entityTables';
 import { balanceEvents, balances } from './schema';
+import { selectRows } from './selectRows';
 
 function getColumn(entity: Entity, fieldName: string): SQLiteColumn {
   const column = getTableColumns<SQLiteTable>(entityTables[entity])[fieldName];
@@ -63,10 +64,9 @@ export async function findRecords<E extends Entity>(
   filter: RecordFilter,
 ): Promise<RecordByEntity[E][]> {
   const table: SQLiteTable = entityTables[entity];
-  const rows = await db
-    .select()
-    .from(table)
-    .where(buildCondition(entity, filter));
+  const rows = await selectRows(db, table, {
+    where: buildCondition(entity, filter),
+  });
   return rows as RecordByEntity[E][];
 }
 
@@ -89,21 +89,5 @@ export function createRecordReader(db: SqliteRemoteDatabase): RecordReader {
         .limit(1);
       return balance?.businessDate ?? null;
     },
-  };
-}
-
-/** Runs each distinct findRecords call once. Use it only while nothing is written. */
-export function memoizeReader(reader: RecordReader): RecordReader {
-  const resultsByKey = new Map<string, Promise<unknown>>();
-  return {
-    findRecords(entity, filter) {
-      const key = JSON.stringify([entity, filter]);
-      const result =
-        resultsByKey.get(key) ?? reader.findRecords(entity, filter);
-      resultsByKey.set(key, result);
-      return result as Promise<RecordByEntity[typeof entity][]>;
-    },
-    findPreviousClosedDate: (stationId, date) =>
-      reader.findPreviousClosedDate(stationId, date),
   };
 }

@@ -23,8 +23,8 @@ import {
   type SQL,
 } from 'drizzle-orm';
 
-import { memoizeReader } from '../database/recordReader';
 import { balances, isOpenBalance } from '../database/schema';
+import { selectRows } from '../database/selectRows';
 import { getOwnMembership } from './getOwnMembership';
 import type { QueryContext } from './queryContext';
 
@@ -87,29 +87,24 @@ export async function listBalanceOverviews(
   if (!member || !canAccessStation(member, stationId)) {
     return [];
   }
-  const query = context.db
-    .select()
-    .from(balances)
-    .where(
-      and(
-        eq(balances.stationId, stationId),
-        fromDate ? gte(balances.businessDate, fromDate) : undefined,
-        toDate ? lte(balances.businessDate, toDate) : undefined,
-        statuses ? inArray(balances.status, statuses) : undefined,
-        statuses && !statuses.includes('closed')
-          ? isOpenBalance
-          : isNull(balances.deletedAt),
-        buildAccessCondition(member, filter),
-      ),
-    )
-    .orderBy(desc(balances.businessDate));
-  const rows = await (limit === undefined ? query : query.limit(limit));
+  const rows = await selectRows(context.db, balances, {
+    where: and(
+      eq(balances.stationId, stationId),
+      fromDate ? gte(balances.businessDate, fromDate) : undefined,
+      toDate ? lte(balances.businessDate, toDate) : undefined,
+      statuses ? inArray(balances.status, statuses) : undefined,
+      statuses && !statuses.includes('closed')
+        ? isOpenBalance
+        : isNull(balances.deletedAt),
+      buildAccessCondition(member, filter),
+    ),
+    orderBy: desc(balances.businessDate),
+    limit,
+  });
 
-  // Consecutive drafts read the same ranges.
-  const reader = memoizeReader(context.reader);
   const overviews: BalanceOverview[] = [];
   for (const balance of rows) {
-    const overview = await loadOverview(reader, balance);
+    const overview = await loadOverview(context.reader, balance);
     if (overview) {
       overviews.push(overview);
     }

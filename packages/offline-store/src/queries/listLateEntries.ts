@@ -1,7 +1,6 @@
 import { listBalancesToReopen, sortLateEntries } from '@forecount/domain';
 import { and, eq } from 'drizzle-orm';
 
-import { memoizeReader } from '../database/recordReader';
 import { balanceEvents, isOpenLateEntry } from '../database/schema';
 import type { QueryContext } from './queryContext';
 import { resolveEvents, type ResolvedEvent } from './resolveEvents';
@@ -31,13 +30,15 @@ export async function listLateEntries(
         date ? eq(balanceEvents.date, date) : undefined,
       ),
     );
-  const reader = memoizeReader(context.reader);
   const lateEntries: LateEntry[] = [];
   for (const resolvedEvent of await resolveEvents(
     context,
     sortLateEntries(events),
   )) {
-    const balances = await listBalancesToReopen(reader, resolvedEvent.event);
+    const balances = await listBalancesToReopen(
+      context.reader,
+      resolvedEvent.event,
+    );
     lateEntries.push({
       ...resolvedEvent,
       datesToReopen: balances.map(({ businessDate }) => businessDate),

@@ -1,7 +1,8 @@
 import { canReadBalance, type Balance } from '@forecount/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, asc, eq } from 'drizzle-orm';
 
 import { balances, isOpenBalance } from '../database/schema';
+import { selectRows } from '../database/selectRows';
 import { getOwnMembership } from './getOwnMembership';
 import type { QueryContext } from './queryContext';
 
@@ -14,10 +15,9 @@ export async function listOpenBalances(
   if (!member) {
     return [];
   }
-  const openBalances = await context.db
-    .select()
-    .from(balances)
-    .where(and(eq(balances.stationId, stationId), isOpenBalance))
-    .orderBy(balances.businessDate);
+  const openBalances = await selectRows(context.db, balances, {
+    where: and(eq(balances.stationId, stationId), isOpenBalance),
+    orderBy: asc(balances.businessDate),
+  });
   return openBalances.filter((balance) => canReadBalance(member, balance));
 }

@@ -93,7 +93,7 @@ export class OfflineStore {
     query: Query<Args, Result>,
     ...args: Args
   ): Promise<Result> {
-    return this.database.runExclusive((session) =>
+    return this.database.runRead((session) =>
       query(this.createQueryContext(session), ...args),
     );
   }

@@ -9,11 +9,12 @@ import {
   type SyncOp,
   type SyncOpsOutcome,
 } from '@forecount/domain';
-import { inArray } from 'drizzle-orm';
+import { asc, inArray } from 'drizzle-orm';
 
 import { insertRows } from '../database/insertRows';
 import { findRecords } from '../database/recordReader';
 import { serverCopies, syncOps, type QueuedOp } from '../database/schema';
+import { selectRows } from '../database/selectRows';
 import { getOwnMembership } from '../queries/getOwnMembership';
 import type { QueryContext } from '../queries/queryContext';
 import { deleteRecords, storeRecords } from './recordWrites';
@@ -83,7 +84,7 @@ export async function storeLocalChanges(
 }
 
 async function restoreServerCopies(tx: Transaction): Promise<void> {
-  const copies = await tx.db.select().from(serverCopies);
+  const copies = await selectRows(tx.db, serverCopies);
   if (copies.length === 0) {
     return;
   }
@@ -108,11 +109,10 @@ async function restoreServerCopies(tx: Transaction): Promise<void> {
 export async function listUnsettledOps({
   db,
 }: QueryContext): Promise<QueuedOp[]> {
-  return db
-    .select()
-    .from(syncOps)
-    .where(inArray(syncOps.state, ['pending', 'acknowledged']))
-    .orderBy(syncOps.sequence);
+  return selectRows(db, syncOps, {
+    where: inArray(syncOps.state, ['pending', 'acknowledged']),
+    orderBy: asc(syncOps.sequence),
+  });
 }
 
 /** An op that the replay rejects stays queued, because only the server's result is final. */

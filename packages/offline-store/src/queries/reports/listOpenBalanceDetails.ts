@@ -1,6 +1,5 @@
 import { loadBalanceDetail, type BalanceDetail } from '@forecount/domain';
 
-import { memoizeReader } from '../../database/recordReader';
 import { balances } from '../../database/schema';
 import type { QueryContext } from '../queryContext';
 import { isOpenInPeriod, type ReportFilter } from './reportFilter';
@@ -17,11 +16,9 @@ export async function listOpenBalanceDetails(
     .select({ stationId: balances.stationId, date: balances.businessDate })
     .from(balances)
     .where(isOpenInPeriod(filter));
-  // Consecutive drafts read the same ranges.
-  const reader = memoizeReader(context.reader);
   const details: BalanceDetail[] = [];
   for (const { stationId, date } of rows) {
-    const detail = await loadBalanceDetail(reader, stationId, date);
+    const detail = await loadBalanceDetail(context.reader, stationId, date);
     if (detail) {
       details.push(detail);
     }
