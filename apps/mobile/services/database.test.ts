@@ -18,6 +18,8 @@ async function createTable() {
   return connection;
 }
 
+beforeEach(() => openStatements.clear());
+
 it('binds and returns large integers, text and null', async () => {
   const connection = await createTable();
   const rows = [
@@ -43,6 +45,24 @@ it('returns no row for an empty result', async () => {
   const connection = await createTable();
 
   expect(await connection.query('select * from items', [])).toEqual([]);
+});
+
+it('prepares a repeated statement once', async () => {
+  const connection = await openConnection();
+
+  await connection.query('select ?', [1]);
+
+  expect(await connection.query('select ?', [2])).toEqual([[2]]);
+  expect(openStatements.size).toBe(1);
+});
+
+it('finalises its statements when it closes', async () => {
+  const connection = await openConnection();
+  await connection.query('select 1', []);
+
+  await connection.close();
+
+  expect(openStatements.size).toBe(0);
 });
 
 it("finalises a failed statement and rejects with the statement's own error", async () => {

@@ -3,6 +3,7 @@ import {
   deleteDatabaseAsync,
   openDatabaseAsync,
   type SQLiteOpenOptions,
+  type SQLiteStatement,
 } from 'expo-sqlite';
 
 export interface DatabaseService {
@@ -11,26 +12,37 @@ export interface DatabaseService {
   deleteDatabase(fileName: string): Promise<void>;
 }
 
+/** Prepares each distinct statement once, which saves two native calls on every later use. */
 export async function openDatabase(
   fileName: string,
   options?: SQLiteOpenOptions,
 ): Promise<SqliteConnection> {
   const database = await openDatabaseAsync(fileName, options);
+  const statementsBySql = new Map<string, SQLiteStatement>();
+
+  async function finalizeStatement(sql: string): Promise<void> {
+    const statement = statementsBySql.get(sql);
+    statementsBySql.delete(sql);
+    // Finalising fails only after the statement did, and would hide that error.
+    await statement?.finalizeAsync().catch(() => {});
+  }
 
   async function queryRows(
     sql: string,
     params: SqlValue[],
   ): Promise<SqlValue[][]> {
-    const statement = await database.prepareAsync(sql);
+    const statement =
+      statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
+    statementsBySql.set(sql, statement);
     try {
       const result =
         await statement.executeForRawResultAsync<Record<string, SqlValue>>(
           params,
         );
       return await result.getAllAsync();
-    } finally {
-      // Finalising fails only after the statement did, and would hide that error.
-      await statement.finalizeAsync().catch(() => {});
+    } catch (error) {
+      await finalizeStatement(sql);
+      throw error;
     }
   }
 
@@ -40,7 +52,10 @@ export async function openDatabase(
       await queryRows(sql, params);
     },
     query: queryRows,
-    close: () => database.closeAsync(),
+    async close() {
+      await Promise.all([...statementsBySql.keys()].map(finalizeStatement));
+      await database.closeAsync();
+    },
   };
 }
 
