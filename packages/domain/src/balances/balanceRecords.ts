@@ -1,6 +1,7 @@
 import { sortShifts } from '../cash/shifts';
 import { sortByKey } from '../collections';
-import { BALANCE_STEPS, type Balance } from '../records/balance';
+import type { Balance } from '../records/balance';
+import { BALANCE_STEPS } from '../records/balanceSteps';
 import type { RecordByEntity } from '../records/entities';
 import type { BalanceContentEntity } from '../records/entityNames';
 import type { RecordMetadata } from '../records/fields';

@@ -11,7 +11,7 @@ import type {
   BalanceSummary,
   BalanceTotals,
 } from '../records/balance';
-import { EXPENSE_CATEGORIES } from '../records/expense';
+import { EXPENSE_CATEGORIES } from '../records/expenseCategories';
 import { PAYMENT_METHODS } from '../records/paymentMethods';
 import type { BalanceContent } from './balanceRecords';
 

@@ -1,4 +1,5 @@
-import { BALANCE_STEPS, type Balance } from '../records/balance';
+import type { Balance } from '../records/balance';
+import { BALANCE_STEPS } from '../records/balanceSteps';
 import { deriveBalanceId } from '../records/recordIds';
 import type { RecordUpsert } from '../sync/protocol';
 

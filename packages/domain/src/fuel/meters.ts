@@ -11,7 +11,8 @@ import {
 } from '../money/decimals';
 import type { Shift } from '../records/cash';
 import type { RecordMetadata } from '../records/fields';
-import { METER_BOUNDARIES, type MeterReading } from '../records/fuel';
+import type { MeterReading } from '../records/fuel';
+import { METER_BOUNDARIES } from '../records/meterBoundaries';
 
 /** Weight of the latest day in a nozzle's usual daily volume. */
 const USUAL_VOLUME_SMOOTHING = '0.2';

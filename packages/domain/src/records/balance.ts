@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { EXPENSE_CATEGORIES } from './expense';
+import { BALANCE_STEPS } from './balanceSteps';
+import { EXPENSE_CATEGORIES } from './expenseCategories';
 import {
   amountSchema,
   computedQuantitySchema,
@@ -8,19 +9,12 @@ import {
   idSchema,
   instantSchema,
   noteSchema,
+  paymentMethodSchema,
   recordMetadataShape,
 } from './fields';
-import { paymentMethodSchema } from './paymentMethods';
 
 export const BALANCE_STATUSES = ['draft', 'closed', 'reopened'] as const;
 export type BalanceStatus = (typeof BALANCE_STATUSES)[number];
-
-export const BALANCE_STEPS = {
-  sales: 1,
-  stock: 2,
-  expenses: 3,
-  review: 4,
-} as const;
 
 const stepSchema = z.int().min(BALANCE_STEPS.sales).max(BALANCE_STEPS.review);
 

@@ -10,11 +10,11 @@ import {
   nameSchema,
   noteSchema,
   optionalIdSchema,
+  paymentMethodSchema,
   positiveAmountSchema,
   recordMetadataShape,
   referenceSchema,
 } from './fields';
-import { paymentMethodSchema } from './paymentMethods';
 
 export const CASH_MOVEMENT_TYPES = [
   'opening_float',

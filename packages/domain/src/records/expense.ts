@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { EXPENSE_CATEGORIES } from './expenseCategories';
 import {
   currencySchema,
   dateSchema,
@@ -9,15 +10,6 @@ import {
   positiveAmountSchema,
   recordMetadataShape,
 } from './fields';
-
-export const EXPENSE_CATEGORIES = [
-  'supplies',
-  'maintenance',
-  'salaries',
-  'utilities',
-  'other',
-] as const;
-export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
 const expenseShape = {
   stationId: idSchema,

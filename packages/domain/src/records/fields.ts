@@ -13,6 +13,7 @@ import {
 } from '../limits';
 import { isCurrencyCode } from '../money/currencies';
 import { normalizeDecimal } from '../money/decimals';
+import { PAYMENT_METHODS } from './paymentMethods';
 
 /** Returns false for NUL and lone surrogates, which PostgreSQL cannot store. */
 export function isStorableText(text: string): boolean {
@@ -62,6 +63,7 @@ export const timezoneSchema = z
 export const currencySchema = z
   .string()
   .refine(isCurrencyCode, 'currency is not an ISO 4217 code');
+export const paymentMethodSchema = z.enum(PAYMENT_METHODS);
 
 /** Integer minor units, zero included. */
 export const amountSchema = z.int().min(0).max(MAX_AMOUNT);

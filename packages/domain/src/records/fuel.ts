@@ -14,6 +14,7 @@ import {
   recordMetadataShape,
   unitPriceSchema,
 } from './fields';
+import { METER_BOUNDARIES } from './meterBoundaries';
 
 const equipmentShape = {
   stationId: idSchema,
@@ -37,14 +38,6 @@ export const nozzleSchema = z.object({
   usualDailyVolume: computedQuantitySchema.nullable(),
 });
 export type Nozzle = z.infer<typeof nozzleSchema>;
-
-/** In the order in which they occur within one shift. */
-export const METER_BOUNDARIES = [
-  'price_change',
-  'shift_end',
-  'day_end',
-] as const;
-export type MeterBoundary = (typeof METER_BOUNDARIES)[number];
 
 const meterReadingShape = {
   balanceId: idSchema,

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 export const STANDARD_PAYMENT_METHODS = [
   'cash',
   'card',
@@ -22,8 +20,6 @@ export const PAYMENT_METHODS = [
   ...EXTRA_PAYMENT_METHODS,
   'other',
 ] as const;
-
-export const paymentMethodSchema = z.enum(PAYMENT_METHODS);
 
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 export type ExtraPaymentMethod = (typeof EXTRA_PAYMENT_METHODS)[number];

@@ -68,7 +68,3 @@ export const priceChangeSchema = z.object({
   ...priceChangeShape,
 });
 export type PriceChange = z.infer<typeof priceChangeSchema>;
-
-export function isActiveFuel(product: Product): boolean {
-  return product.category === 'fuel' && !product.archived;
-}

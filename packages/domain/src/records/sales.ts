@@ -5,12 +5,12 @@ import {
   currencySchema,
   idSchema,
   optionalIdSchema,
+  paymentMethodSchema,
   positiveAmountSchema,
   quantitySchema,
   referenceSchema,
   unitPriceSchema,
 } from './fields';
-import { paymentMethodSchema } from './paymentMethods';
 
 const saleAttributionShape = {
   shiftId: optionalIdSchema,

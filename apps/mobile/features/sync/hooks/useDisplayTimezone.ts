@@ -1,4 +1,4 @@
-import { timezoneSchema } from '@forecount/domain';
+import { isTimezone } from '@forecount/domain';
 import { useCalendars } from 'expo-localization';
 
 import { useCurrentStation } from '@/workspace/useStations';
@@ -6,8 +6,9 @@ import { useCurrentStation } from '@/workspace/useStations';
 /** Returns the current station's time zone, or the device's while there is no station. */
 export function useDisplayTimezone(): string {
   const station = useCurrentStation();
-  const [calendar] = useCalendars();
+  const [{ timeZone: deviceTimezone }] = useCalendars();
   return (
-    station?.timezone ?? timezoneSchema.catch('UTC').parse(calendar.timeZone)
+    station?.timezone ??
+    (deviceTimezone && isTimezone(deviceTimezone) ? deviceTimezone : 'UTC')
   );
 }

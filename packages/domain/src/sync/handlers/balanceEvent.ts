@@ -2,7 +2,8 @@ import isEqual from 'fast-deep-equal';
 
 import { getStoredTotals } from '../../balances/balanceSummary';
 import { listUnsavedSteps } from '../../balances/steps';
-import { BALANCE_STEPS, type Balance } from '../../records/balance';
+import type { Balance } from '../../records/balance';
+import { BALANCE_STEPS } from '../../records/balanceSteps';
 import { balanceEventPayloadSchema } from '../../records/balanceEvent';
 import type { PayloadByEntity } from '../../records/entities';
 import { storeClosingFigures } from '../closingFigures';
