@@ -1,15 +1,28 @@
-import moment from 'moment-timezone';
+// The package's main entry would bundle its data for the years up to 2499.
+import moment from 'moment-timezone/moment-timezone.js';
+
+import { ZONE_DATA } from './zoneData.generated';
+
+moment.tz.load(ZONE_DATA);
 
 export function isTimezone(name: string): boolean {
   return moment.tz.zone(name) !== null;
 }
 
+/** Maps each IANA zone of a country to that country's ISO 3166 code. */
+export function getCountryCodesByTimezone(): Map<string, string> {
+  return new Map(
+    moment.tz
+      .countries()
+      .flatMap((code) =>
+        moment.tz.zonesForCountry(code).map((name) => [name, code] as const),
+      ),
+  );
+}
+
 /** Lists UTC and the IANA zones that belong to a country, without legacy aliases. */
 export function listTimezones(): string[] {
-  const names = moment.tz
-    .countries()
-    .flatMap((countryCode) => moment.tz.zonesForCountry(countryCode));
-  return [...new Set([...names, 'UTC'])].sort();
+  return [...getCountryCodesByTimezone().keys(), 'UTC'].sort();
 }
 
 function convertToTimezone(instant: Date, timezone: string): moment.Moment {
