@@ -1,10 +1,10 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 
 import type { Tone } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
+import { type IconName, IconSet } from './iconSet';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type { IconName };
 
 interface IconProps {
   name: IconName;
@@ -23,7 +23,7 @@ export function Icon({
   const { tones } = useTheme();
 
   return (
-    <MaterialCommunityIcons
+    <IconSet
       name={name}
       size={size}
       color={tones[tone].text}
