@@ -22,3 +22,10 @@ it('filters options by description as well as label', () => {
 
   expect(filterOptions([dirham, euro], 'dirham')).toEqual([dirham]);
 });
+
+it('filters options by keywords', () => {
+  const dakar = { value: 'Africa/Dakar', label: 'Dakar', keywords: 'Sénégal' };
+  const paris = { value: 'Europe/Paris', label: 'Paris' };
+
+  expect(filterOptions([dakar, paris], 'senegal')).toEqual([dakar]);
+});

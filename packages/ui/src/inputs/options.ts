@@ -2,6 +2,8 @@ export interface Option<Value extends string = string> {
   value: Value;
   label: string;
   description?: string;
+  /** Text that a search matches, and that is not shown. */
+  keywords?: string;
   disabled?: boolean;
 }
 
@@ -26,7 +28,7 @@ export function filterOptions<Value extends string>(
   query: string,
 ): readonly Option<Value>[] {
   if (query === '') return options;
-  return options.filter(({ label, description = '' }) =>
-    matchesSearch(`${label} ${description}`, query),
+  return options.filter(({ label, description = '', keywords = '' }) =>
+    matchesSearch(`${label} ${description} ${keywords}`, query),
   );
 }

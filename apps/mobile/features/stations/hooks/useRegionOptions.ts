@@ -34,6 +34,7 @@ export function useRegionOptions(
       timezoneOptions: listTimezoneOptions(
         sources.map(({ timezone }) => timezone),
         t('timezoneNames', { returnObjects: true }),
+        t('countryNames', { returnObjects: true }),
         store.clock.getTime(),
       ),
     };

@@ -1,4 +1,4 @@
-import { CURRENCIES } from '@forecount/domain';
+import { CURRENCIES, getCountryCodesByTimezone } from '@forecount/domain';
 import { matchesSearch } from '@forecount/ui';
 
 import french from '@/i18n/fr/stations.json';
@@ -45,6 +45,7 @@ describe('listTimezoneOptions', () => {
     const [option] = listTimezoneOptions(
       ['', timezone],
       french.timezoneNames,
+      french.countryNames,
       INSTANT,
     );
 
@@ -52,6 +53,28 @@ describe('listTimezoneOptions', () => {
       value: timezone,
       label: 'Buenos Aires',
       description: 'Amérique · UTC-03:00',
+      keywords: 'Argentine',
     });
+  });
+
+  it.each([
+    ['maroc', ['Africa/Casablanca']],
+    ['senegal', ['Africa/Dakar']],
+    ["cote d'ivoire", ['Africa/Abidjan']],
+  ])('has the country "%s" as keywords of %j only', (query, expectedZones) => {
+    const options = listTimezoneOptions(
+      [],
+      french.timezoneNames,
+      french.countryNames,
+      INSTANT,
+    ).filter(({ keywords = '' }) => matchesSearch(keywords, query));
+
+    expect(options.map(({ value }) => value)).toEqual(expectedZones);
+  });
+
+  it('has a translated name for every country', () => {
+    expect(new Set(Object.keys(french.countryNames))).toEqual(
+      new Set(getCountryCodesByTimezone().values()),
+    );
   });
 });

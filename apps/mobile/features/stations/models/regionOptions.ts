@@ -1,5 +1,6 @@
 import {
   CURRENCIES,
+  getCountryCodesByTimezone,
   getUtcOffset,
   isTimezone,
   listTimezones,
@@ -29,11 +30,13 @@ export function listCurrencyOptions(
 
 /**
  * Lists suggestedTimezones first, then the others by city, each with its offset
- * at instant. namesBySegment translates the areas and cities of IANA names.
+ * at instant. namesBySegment translates the areas and cities of IANA names,
+ * and a search finds a zone by its country's name in namesByCountryCode.
  */
 export function listTimezoneOptions(
   suggestedTimezones: readonly string[],
   namesBySegment: NameTable,
+  namesByCountryCode: NameTable,
   instant: Date,
 ): Option[] {
   function getCityName(timezone: string): string {
@@ -41,6 +44,7 @@ export function listTimezoneOptions(
     return namesBySegment[city] ?? city.replaceAll('_', ' ');
   }
 
+  const countryCodes = getCountryCodesByTimezone();
   const timezones = new Set([
     ...suggestedTimezones.filter(isTimezone),
     ...sortByKey(listTimezones(), getCityName),
@@ -54,6 +58,7 @@ export function listTimezoneOptions(
         namesBySegment[area],
         `UTC${getUtcOffset(instant, timezone)}`,
       ),
+      keywords: namesByCountryCode[countryCodes.get(timezone) ?? ''],
     };
   });
 }
