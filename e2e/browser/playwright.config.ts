@@ -11,6 +11,26 @@ import {
   postgresUrl,
 } from './support/environment';
 
+export const apiServer = {
+  command: 'npm run dev:once',
+  cwd: '../../apps/api',
+  env: {
+    PORT: apiPort,
+    DATABASE_URL: replaceDatabaseName(postgresUrl, databaseName),
+  },
+  url: `${apiUrl}/health`,
+  timeout: 120_000,
+};
+
+export const appServer = {
+  command: 'npm start',
+  cwd: '../../apps/mobile/dev',
+  // CI turns off file watching, so an edit cannot reload a running test.
+  env: { CI: '1', RCT_METRO_PORT: appPort, EXPO_PUBLIC_API_URL: apiUrl },
+  url: `${appUrl}/status`,
+  timeout: 120_000,
+};
+
 export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
@@ -25,24 +45,5 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
     screenshot: 'only-on-failure',
   },
-  webServer: [
-    {
-      command: 'npm run dev:once',
-      cwd: '../../apps/api',
-      env: {
-        PORT: apiPort,
-        DATABASE_URL: replaceDatabaseName(postgresUrl, databaseName),
-      },
-      url: `${apiUrl}/health`,
-      timeout: 120_000,
-    },
-    {
-      command: 'npm start',
-      cwd: '../../apps/mobile/dev',
-      // CI turns off file watching, so an edit cannot reload a running test.
-      env: { CI: '1', RCT_METRO_PORT: appPort, EXPO_PUBLIC_API_URL: apiUrl },
-      url: `${appUrl}/status`,
-      timeout: 120_000,
-    },
-  ],
+  webServer: [apiServer, appServer],
 });
