@@ -27,14 +27,14 @@ export const movementsTable: ExportTable = {
       'enteredBy',
     ]),
   buildRows(day, context) {
-    const { t, getName, getUserName, station } = context;
+    const { getLabel, getName, getUserName, station } = context;
     const movements = CASH_MOVEMENT_TYPES.flatMap((type) =>
       day.cashMovements.filter((movement) => movement.type === type),
     );
     const entries = [
       ...movements.map((movement) => ({
         ...movement,
-        label: t(`common:cashMovementTypes.${movement.type}`),
+        label: getLabel(`common:cashMovementTypes.${movement.type}`),
         isOutflow:
           movement.type === 'bank_deposit' ||
           movement.type === 'owner_withdrawal',
@@ -43,13 +43,13 @@ export const movementsTable: ExportTable = {
       })),
       ...day.customerPayments.map((payment) => ({
         ...payment,
-        label: t('export.customerPayment'),
+        label: getLabel('export.customerPayment'),
         isOutflow: false,
       })),
     ];
     return entries.map((entry) => [
       entry.label,
-      t(`common:paymentMethods.${entry.paymentMethod}`),
+      getLabel(`common:paymentMethods.${entry.paymentMethod}`),
       createAmountCell(entry.isOutflow ? null : entry.amount, station.currency),
       createAmountCell(entry.isOutflow ? entry.amount : null, station.currency),
       getName(entry.customerId),

@@ -18,12 +18,12 @@ export const expensesTable: ExportTable = {
       'enteredBy',
     ]),
   buildRows(day, context) {
-    const { t, getUserName, station } = context;
+    const { getLabel, getUserName, station } = context;
     return day.expenses.map((expense) => [
-      t(`common:expenseCategories.${expense.category}`),
+      getLabel(`common:expenseCategories.${expense.category}`),
       createAmountCell(expense.amount, station.currency),
       expense.note,
-      t(expense.paidFromDrawer ? 'export.yes' : 'export.no'),
+      getLabel(expense.paidFromDrawer ? 'export.yes' : 'export.no'),
       getShiftLabel(day, expense.shiftId, context),
       getUserName(expense.createdBy),
     ]);

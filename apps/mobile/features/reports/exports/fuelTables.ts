@@ -28,12 +28,12 @@ export const metersTable: ExportTable = {
       'newMeterReading',
     ]),
   buildRows(day, context) {
-    const { t, getName, getUnit, station } = context;
+    const { getLabel, getName, getUnit, station } = context;
     const segments = sortByKey(day.meterSegments, ({ nozzleId }) => nozzleId);
     return segments.map((segment) => [
       getName(segment.nozzleId),
       getName(segment.productId),
-      t(`common:meterBoundaries.${segment.boundary}`),
+      getLabel(`common:meterBoundaries.${segment.boundary}`),
       getShiftLabel(day, segment.shiftId, context),
       createNumberCell(segment.openingReading),
       createNumberCell(segment.reading),
@@ -42,7 +42,7 @@ export const metersTable: ExportTable = {
       getUnit(segment.productId),
       createAmountCell(segment.unitPrice, station.currency),
       createAmountCell(segment.amount, station.currency),
-      t(segment.meterModulus === null ? 'export.no' : 'export.yes'),
+      getLabel(segment.meterModulus === null ? 'export.no' : 'export.yes'),
       createNumberCell(segment.replacedMeterReading),
       createNumberCell(segment.newMeterReading),
     ]);

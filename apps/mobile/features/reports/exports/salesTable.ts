@@ -73,16 +73,16 @@ export const salesTable: ExportTable = {
       'shift',
     ]),
   buildRows(day, context) {
-    const { t, getName, getUnit, station } = context;
+    const { getLabel, getName, getUnit, station } = context;
     return listSales(day).map((sale) => [
-      t(`export.saleTypes.${sale.type}`),
+      getLabel(`export.saleTypes.${sale.type}`),
       getName(sale.productId ?? null),
       getName(sale.nozzleId ?? null),
       createNumberCell(sale.quantity ?? null),
       getUnit(sale.productId ?? null),
       createAmountCell(sale.unitPrice ?? null, station.currency),
       createAmountCell(sale.amount, station.currency),
-      t(`common:paymentMethods.${sale.paymentMethod}`),
+      getLabel(`common:paymentMethods.${sale.paymentMethod}`),
       getName(sale.customerId ?? null),
       sale.reference ?? null,
       getShiftLabel(day, sale.shiftId, context),

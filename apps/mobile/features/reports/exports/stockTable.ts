@@ -18,7 +18,7 @@ export const stockTable: ExportTable = {
       'stockShortage',
       'flagged',
     ]),
-  buildRows: (day, { t, getName, getUnit }) =>
+  buildRows: (day, { getLabel, getName, getUnit }) =>
     sortByKey(day.stock, (line) => line.productId).map((line) => [
       getName(line.productId),
       getUnit(line.productId),
@@ -28,6 +28,6 @@ export const stockTable: ExportTable = {
       createNumberCell(line.expectedQuantity),
       createNumberCell(line.closingCounted),
       createNumberCell(line.variance),
-      t(line.isFlagged ? 'export.yes' : 'export.no'),
+      getLabel(line.isFlagged ? 'export.yes' : 'export.no'),
     ]),
 };

@@ -11,7 +11,11 @@ import { writeCsv, type CsvRow } from '@/documents/csv';
 import type { DocumentLocale } from '../models/documentContext';
 import { movementsTable, shiftsTable } from './cashTables';
 import { expensesTable } from './expensesTable';
-import { translateColumns, type ExportTable } from './exportTable';
+import {
+  createLabelGetter,
+  translateColumns,
+  type ExportTable,
+} from './exportTable';
 import { dipsTable, metersTable } from './fuelTables';
 import { salesTable } from './salesTable';
 import { stockTable } from './stockTable';
@@ -42,10 +46,10 @@ async function* readRowBatches(
   { entities, buildRows }: ExportTable,
   { store, stations, filter, locale }: ReportExport,
 ): AsyncGenerator<CsvRow[]> {
-  const { t } = locale;
+  const getLabel = createLabelGetter(locale);
   for (const station of sortByKey(stations, ({ currency }) => currency)) {
     const labels = await store.read(getStationLabels, station.id);
-    const context = { ...locale, ...labels, station };
+    const context = { ...locale, ...labels, station, getLabel };
     for (const month of splitDateRange(filter, 'month')) {
       const days = await store.read(listExportDays, {
         ...month,
@@ -55,8 +59,8 @@ async function* readRowBatches(
       });
       yield days.flatMap((day) => {
         const status = day.balance
-          ? t(`common:balanceStatuses.${day.balance.status}`)
-          : t('days.noBalance');
+          ? getLabel(`common:balanceStatuses.${day.balance.status}`)
+          : getLabel('days.noBalance');
         const sharedCells = [
           station.name,
           station.currency,
