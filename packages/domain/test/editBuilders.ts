@@ -4,6 +4,7 @@ import {
   deriveBalanceId,
   deriveMeterReadingId,
   deriveOpeningFloatId,
+  deriveStockCostId,
   deriveStockLineId,
   type Member,
   type PayloadInputByEntity,
@@ -173,6 +174,23 @@ export function buildReceipt(date: string, quantity: string) {
     quantity,
     note: '',
   });
+}
+
+export function buildCost(
+  target: { valuationDate?: string; stockReceiptId?: string },
+  unitCost: string,
+) {
+  const key = {
+    productId: PRODUCT_ID,
+    stockReceiptId: null,
+    valuationDate: null,
+    ...target,
+  };
+  return buildUpsert(
+    'stockCost',
+    { ...key, stationId: STATION_ID, unitCost, currency: 'MAD' },
+    deriveStockCostId(key),
+  );
 }
 
 export function buildNozzle(initialReading: string) {

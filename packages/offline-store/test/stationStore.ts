@@ -4,8 +4,11 @@ import {
   buildDraft,
   buildProduct,
   buildStation,
+  buildUpsert,
+  STATION_ID,
 } from '@forecount/domain/test/stationFixture';
 
+import { getBalanceDetail, type OfflineStore } from '../src';
 import { RecordingConnection } from './recordingConnection';
 import { openTestStore } from './testStore';
 
@@ -24,4 +27,25 @@ export async function openStationStore(...edits: RecordEdit[]) {
   const store = await openTestStore({ connection });
   await store.saveEdits([buildStation(), buildProduct(), ...edits]);
   return { store, connection };
+}
+
+export async function reopenDay(
+  store: OfflineStore,
+  date: string,
+  ...edits: RecordEdit[]
+) {
+  const { id, closeEventId } = (await store.read(
+    getBalanceDetail,
+    STATION_ID,
+    date,
+  ))!.balance!;
+  await store.saveEdits([
+    buildUpsert('balanceEvent', {
+      type: 'reopened',
+      balanceId: id,
+      closeEventId: closeEventId!,
+      reason: 'Recount',
+    }),
+    ...edits,
+  ]);
 }

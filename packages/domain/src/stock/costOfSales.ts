@@ -27,7 +27,8 @@ export interface CostOfSales {
   missingCosts: CostEntry[];
 }
 
-interface AverageCost {
+export interface AverageCost {
+  /** Null while missingCosts has an entry. */
   unitCost: string | null;
   missingCosts: CostEntry[];
 }
@@ -92,15 +93,12 @@ function mergeEarlierCosts(
     : missingCosts;
 }
 
-/**
- * Values one product's sales from fromDate on at its moving weighted average
- * cost. Before fromDate, days needs only the balances that received a delivery.
- */
-export function calculateCostOfSales(
+/** Returns each day in date order, with the average cost at which it sold. */
+function listValuedDays(
   days: readonly StockDay[],
   costEntries: readonly CostEntry[],
-  fromDate: string,
-): CostOfSales {
+  initialAverage: AverageCost | null,
+): { day: StockDay; average: AverageCost }[] {
   // The sort is stable, so each date has its valuation, its deliveries, then its day.
   const timeline = sortByKey(
     [
@@ -112,14 +110,16 @@ export function calculateCostOfSales(
     ],
     (item) => item.date,
   );
-  let average: AverageCost = {
+  const [firstItem] = timeline;
+  if (!firstItem) {
+    return [];
+  }
+  let average = initialAverage ?? {
     unitCost: null,
-    missingCosts: [createMissingValuation(timeline[0]?.date ?? fromDate)],
+    missingCosts: [createMissingValuation(firstItem.date)],
   };
   const pendingEntries: CostEntry[] = [];
-  const unknownAverages = new Set<AverageCost>();
-  let amount = 0;
-
+  const valuedDays = [];
   for (const item of timeline) {
     if ('unitCost' in item) {
       pendingEntries.push(item);
@@ -128,13 +128,48 @@ export function calculateCostOfSales(
     if (pendingEntries.length > 0) {
       average = applyDayEntries(average, item, pendingEntries.splice(0));
     }
-    if (item.date < fromDate || item.sold === '0') {
+    valuedDays.push({ day: item, average });
+  }
+  return valuedDays;
+}
+
+/** Lists the average at the end of each day, as an initialAverage for any later period. */
+export function listAverageCosts(
+  days: readonly StockDay[],
+  costEntries: readonly CostEntry[],
+  initialAverage: AverageCost | null,
+): { date: string; average: AverageCost }[] {
+  return listValuedDays(days, costEntries, initialAverage).map(
+    ({ day, average: { unitCost, missingCosts } }) => ({
+      date: day.date,
+      // mergeEarlierCosts treats any number above one alike.
+      average: { unitCost, missingCosts: missingCosts.slice(0, 2) },
+    }),
+  );
+}
+
+/**
+ * Values one product's sales from fromDate on at its moving weighted average
+ * cost. Before fromDate, days needs only the balances that received a delivery.
+ * initialAverage stands for all history before days and costEntries.
+ */
+export function calculateCostOfSales(
+  days: readonly StockDay[],
+  costEntries: readonly CostEntry[],
+  fromDate: string,
+  initialAverage: AverageCost | null = null,
+): CostOfSales {
+  const valuedDays = listValuedDays(days, costEntries, initialAverage);
+  const unknownAverages = new Set<AverageCost>();
+  let amount = 0;
+  for (const { day, average } of valuedDays) {
+    if (day.date < fromDate || day.sold === '0') {
       continue;
     }
     if (average.unitCost === null) {
       unknownAverages.add(average);
     } else {
-      amount += calculateLineAmount(item.sold, average.unitCost);
+      amount += calculateLineAmount(day.sold, average.unitCost);
     }
   }
 

@@ -8,6 +8,7 @@ import {
   type ResetReason,
 } from '@forecount/domain';
 
+import { storeAverageCosts } from './averageCosts';
 import { deleteStubContent } from './balanceStubs';
 import type { ClockMeasurement } from './CorrectedClock';
 import { deferIndexes } from './deferredIndexes';
@@ -92,4 +93,7 @@ export async function storePullPage(
       await settleAcknowledgedOps(tx);
     }
   });
+  if (isLastPage) {
+    await storeAverageCosts(tx);
+  }
 }

@@ -51,8 +51,9 @@ export const balances = sqliteTable(
       table.cashExpected,
       table.cashDeclared,
     ),
+    // Unless it also covers its condition, SQLite prefers the index above.
     index('balances_open')
-      .on(table.stationId, table.businessDate)
+      .on(table.stationId, table.businessDate, table.status, table.deletedAt)
       .where(isOpenBalance),
   ],
 );

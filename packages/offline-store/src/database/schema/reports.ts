@@ -1,4 +1,4 @@
-import { QUANTITY_DECIMALS } from '@forecount/domain';
+import { QUANTITY_DECIMALS, type AverageCost } from '@forecount/domain';
 import { sql } from 'drizzle-orm';
 import {
   integer,
@@ -55,4 +55,20 @@ export const monthlyTotals = sqliteTable(
       columns: [table.stationId, table.date, table.breakdown, table.key],
     }),
   ],
+);
+
+/**
+ * A product's average cost at the end of each closed day that received a delivery,
+ * so that a report need not start from the first delivery. Triggers on stock_lines,
+ * stock_receipts and stock_costs delete the rows that a write makes wrong; a
+ * migration that rebuilds one of those tables must recreate them.
+ */
+export const averageCosts = sqliteTable(
+  'average_costs',
+  {
+    productId: text().notNull(),
+    date: text().notNull(),
+    average: text({ mode: 'json' }).$type<AverageCost>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.productId, table.date] })],
 );

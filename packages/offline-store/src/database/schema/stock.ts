@@ -105,6 +105,11 @@ export const stockCosts = sqliteTable(
     unitCost: unitCost().notNull(),
   },
   (table) => [
-    index('stock_costs_station_product').on(table.stationId, table.productId),
+    index('stock_costs_station_product').on(
+      table.stationId,
+      table.productId,
+      table.valuationDate,
+    ),
+    index('stock_costs_receipt').on(table.stockReceiptId, table.productId),
   ],
 );

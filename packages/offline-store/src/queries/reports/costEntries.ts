@@ -1,95 +1,69 @@
 import type { CostEntry } from '@forecount/domain';
-import {
-  and,
-  between,
-  eq,
-  inArray,
-  isNull,
-  lte,
-  max,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, sql, type SQL } from 'drizzle-orm';
 
-import { isInList } from '../../database/columns';
-import { products, stockCosts, stockReceipts } from '../../database/schema';
+import { stockCosts, stockReceipts } from '../../database/schema';
 import type { QueryContext } from '../queryContext';
-import type { ReportFilter } from './reportFilter';
-
-export interface CostFilter extends ReportFilter {
-  productIds: readonly string[];
-}
+import { buildStartsTable, startColumns, type CostStart } from './costStarts';
 
 export type ProductRow<Row> = Row & { productId: string };
 
-/** Joins products to their deliveries since the last valuation before the period, which overrides older ones. */
-export function isRelevantDelivery(
-  { db }: QueryContext,
-  filter: CostFilter,
-): SQL | undefined {
-  const lastValuationDate = db
-    .select({ date: max(stockCosts.valuationDate) })
-    .from(stockCosts)
-    .where(
-      and(
-        eq(stockCosts.stationId, products.stationId),
-        eq(stockCosts.productId, products.id),
-        lte(stockCosts.valuationDate, filter.fromDate),
-        isNull(stockCosts.deletedAt),
-      ),
-    );
+/** Joins the starts table to the deliveries after each start. */
+export function isDeliveryAfterStart(toDate: string): SQL | undefined {
   return and(
-    isInList(products.id, filter.productIds),
-    eq(stockReceipts.productId, products.id),
-    between(
-      stockReceipts.date,
-      sql`coalesce(${lastValuationDate}, '')`,
-      filter.toDate,
-    ),
+    eq(stockReceipts.productId, startColumns.productId),
+    gt(stockReceipts.date, startColumns.date),
+    lte(stockReceipts.date, toDate),
     isNull(stockReceipts.deletedAt),
   );
 }
 
+/** Lists the valuations after each start, and the deliveries from there to toDate. */
 export async function listCostEntries(
-  context: QueryContext,
-  filter: CostFilter,
+  { db }: QueryContext,
+  starts: readonly CostStart[],
+  toDate: string,
 ): Promise<ProductRow<CostEntry>[]> {
-  const costs = await context.db
+  const valuations = await db
     .select({
       productId: stockCosts.productId,
-      receiptId: stockCosts.stockReceiptId,
-      date: stockCosts.valuationDate,
+      date: sql<string>`${stockCosts.valuationDate}`,
       unitCost: stockCosts.unitCost,
     })
-    .from(stockCosts)
+    .from(buildStartsTable(starts))
+    .crossJoin(stockCosts)
     .where(
       and(
-        inArray(stockCosts.stationId, filter.stationIds),
+        eq(stockCosts.stationId, startColumns.stationId),
+        eq(stockCosts.productId, startColumns.productId),
+        gt(stockCosts.valuationDate, startColumns.date),
         isNull(stockCosts.deletedAt),
       ),
     );
-  const unitCosts = new Map(
-    costs.map((cost) => [`${cost.productId}/${cost.receiptId}`, cost.unitCost]),
-  );
-  const deliveries = await context.db
+  const deliveries = await db
     .select({
       id: stockReceipts.id,
       productId: stockReceipts.productId,
       date: stockReceipts.date,
       quantity: stockReceipts.quantity,
+      unitCost: stockCosts.unitCost,
     })
-    .from(products)
+    .from(buildStartsTable(starts))
     .crossJoin(stockReceipts)
-    .where(isRelevantDelivery(context, filter));
+    .leftJoin(
+      stockCosts,
+      and(
+        eq(stockCosts.stockReceiptId, stockReceipts.id),
+        eq(stockCosts.productId, stockReceipts.productId),
+        isNull(stockCosts.deletedAt),
+      ),
+    )
+    .where(isDeliveryAfterStart(toDate))
+    .orderBy(stockReceipts.id);
   return [
-    ...costs.flatMap(({ productId, date, unitCost }) =>
-      date === null ? [] : [{ productId, date, unitCost, delivery: null }],
-    ),
-    ...deliveries.map(({ productId, date, ...delivery }) => ({
-      productId,
-      date,
-      delivery,
-      unitCost: unitCosts.get(`${productId}/${delivery.id}`) ?? null,
+    ...valuations.map((valuation) => ({ ...valuation, delivery: null })),
+    ...deliveries.map(({ id, quantity, ...entry }) => ({
+      ...entry,
+      delivery: { id, quantity },
     })),
   ];
 }

@@ -3,24 +3,19 @@ import {
   groupItems,
   type CostOfSales,
 } from '@forecount/domain';
-import { inArray } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 
-import { stockCosts } from '../../database/schema';
+import { isInList } from '../../database/columns';
+import { products } from '../../database/schema';
 import type { QueryContext } from '../queryContext';
 import { listCostEntries } from './costEntries';
+import {
+  getFirstLiveDate,
+  isCostedProduct,
+  listCostStarts,
+} from './costStarts';
 import type { ReportFilter } from './reportFilter';
 import { listStockDays } from './stockDays';
-
-async function listCostedProductIds(
-  { db }: QueryContext,
-  filter: ReportFilter,
-): Promise<string[]> {
-  const rows = await db
-    .selectDistinct({ productId: stockCosts.productId })
-    .from(stockCosts)
-    .where(inArray(stockCosts.stationId, filter.stationIds));
-  return rows.map((row) => row.productId);
-}
 
 /**
  * Returns the period's cost of sales by product id. productIds defaults to the
@@ -31,23 +26,27 @@ export async function getCostsOfSales(
   filter: ReportFilter,
   productIds?: readonly string[],
 ): Promise<Map<string, CostOfSales>> {
-  const costFilter = {
-    ...filter,
-    productIds: productIds ?? (await listCostedProductIds(context, filter)),
-  };
+  const starts = await listCostStarts(
+    context,
+    and(
+      inArray(products.stationId, filter.stationIds),
+      productIds ? isInList(products.id, productIds) : isCostedProduct(context),
+    ),
+    getFirstLiveDate(context, filter.fromDate),
+  );
   const costs = new Map<string, CostOfSales>();
-  if (costFilter.productIds.length === 0) {
+  if (starts.length === 0) {
     return costs;
   }
   const entriesByProductId = groupItems(
-    await listCostEntries(context, costFilter),
+    await listCostEntries(context, starts, filter.toDate),
     (entry) => entry.productId,
   );
   const daysByProductId = groupItems(
-    await listStockDays(context, costFilter, entriesByProductId),
+    await listStockDays(context, filter, starts, entriesByProductId),
     (day) => day.productId,
   );
-  for (const productId of costFilter.productIds) {
+  for (const { productId, average } of starts) {
     // The live figures of a reopened balance replace its stored ones.
     const daysByDate = new Map(
       daysByProductId.get(productId)?.map((day) => [day.date, day]),
@@ -58,6 +57,7 @@ export async function getCostsOfSales(
         [...daysByDate.values()],
         entriesByProductId.get(productId) ?? [],
         filter.fromDate,
+        average,
       ),
     );
   }

@@ -1,5 +1,5 @@
-import { deriveStockCostId, type RecordEdit } from '@forecount/domain';
 import {
+  buildCost,
   buildCount,
   buildDraft,
   buildExpense,
@@ -26,9 +26,12 @@ import {
   listDailyVariances,
   type ReportFilter,
 } from '.';
-import { buildClosedDay, openStationStore } from '../../../test/stationStore';
+import {
+  buildClosedDay,
+  openStationStore,
+  reopenDay,
+} from '../../../test/stationStore';
 import type { OfflineStore } from '../../store/OfflineStore';
-import { getBalanceDetail } from '../getBalanceDetail';
 
 const FILTER = {
   stationIds: [STATION_ID],
@@ -36,44 +39,6 @@ const FILTER = {
   toDate: WEDNESDAY,
 };
 const CLOSED_ONLY = { ...FILTER, isClosedOnly: true };
-
-async function reopenDay(
-  store: OfflineStore,
-  date: string,
-  ...edits: RecordEdit[]
-) {
-  const { id, closeEventId } = (await store.read(
-    getBalanceDetail,
-    STATION_ID,
-    date,
-  ))!.balance!;
-  await store.saveEdits([
-    buildUpsert('balanceEvent', {
-      type: 'reopened',
-      balanceId: id,
-      closeEventId: closeEventId!,
-      reason: 'Recount',
-    }),
-    ...edits,
-  ]);
-}
-
-function buildCost(
-  target: { valuationDate?: string; stockReceiptId?: string },
-  unitCost: string,
-) {
-  const key = {
-    productId: PRODUCT_ID,
-    stockReceiptId: null,
-    valuationDate: null,
-    ...target,
-  };
-  return buildUpsert(
-    'stockCost',
-    { ...key, stationId: STATION_ID, unitCost, currency: 'MAD' },
-    deriveStockCostId(key),
-  );
-}
 
 describe('sales and expenses', () => {
   it('counts the open balances that the filter leaves out', async () => {

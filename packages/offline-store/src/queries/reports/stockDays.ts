@@ -3,13 +3,10 @@ import { and, eq, gte, isNotNull, lt, min, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { sumQuantity } from '../../database/columns';
-import { products, stockLines, stockReceipts } from '../../database/schema';
+import { stockLines, stockReceipts } from '../../database/schema';
 import type { QueryContext } from '../queryContext';
-import {
-  isRelevantDelivery,
-  type CostFilter,
-  type ProductRow,
-} from './costEntries';
+import { isDeliveryAfterStart, type ProductRow } from './costEntries';
+import { buildStartsTable, type CostStart } from './costStarts';
 import { listOpenBalanceDetails } from './listOpenBalanceDetails';
 import { isOutsideOpenBalances, type ReportFilter } from './reportFilter';
 
@@ -21,37 +18,37 @@ const stockColumns = {
   received: sql`${stockLines.received}`.mapWith(stockLines.received),
 };
 
-/** Lists the stored lines before the period that received a relevant delivery. */
-function listEarlierStockDays(
-  context: QueryContext,
-  filter: CostFilter,
+/** Lists the stored lines between each start and beforeDate that received a delivery. */
+export function listReceivingDays(
+  { db }: QueryContext,
+  starts: readonly CostStart[],
+  beforeDate: string,
 ): Promise<ProductRow<StockDay>[]> {
-  const { db } = context;
   const laterLines = alias(stockLines, 'later_lines');
   const receivingDate = db
     .select({ date: min(laterLines.date) })
     .from(laterLines)
     .where(
       and(
-        eq(laterLines.productId, products.id),
+        eq(laterLines.productId, stockReceipts.productId),
         gte(laterLines.date, stockReceipts.date),
-        lt(laterLines.date, filter.fromDate),
+        lt(laterLines.date, beforeDate),
         isNotNull(laterLines.opening),
       ),
     );
   return db
-    .select({
+    .selectDistinct({
       ...stockColumns,
       date: stockLines.date,
       sold: sql`${stockLines.sold}`.mapWith(stockLines.sold),
     })
-    .from(products)
+    .from(buildStartsTable(starts))
     .crossJoin(stockReceipts)
     .crossJoin(stockLines)
     .where(
       and(
-        isRelevantDelivery(context, filter),
-        eq(stockLines.productId, products.id),
+        isDeliveryAfterStart(beforeDate),
+        eq(stockLines.productId, stockReceipts.productId),
         eq(stockLines.date, receivingDate),
       ),
     );
@@ -60,11 +57,12 @@ function listEarlierStockDays(
 /** Merges the period's closed days between two cost entries, which all sell at one average cost. */
 function sumClosedStockDays(
   { db }: QueryContext,
-  filter: CostFilter,
+  filter: ReportFilter,
+  starts: readonly CostStart[],
   entriesByProductId: EntriesByProductId,
 ): Promise<ProductRow<StockDay>[]> {
   const periodEnd = addDays(filter.toDate, 1);
-  const spans = filter.productIds.flatMap((productId) => {
+  const spans = starts.flatMap(({ productId }) => {
     const entryDates = (entriesByProductId.get(productId) ?? [])
       .map((entry) => entry.date)
       .filter((date) => date > filter.fromDate && date < periodEnd);
@@ -118,12 +116,13 @@ async function listLiveStockDays(
 /** A reopened balance before the period can appear twice; its live figures are last. */
 export async function listStockDays(
   context: QueryContext,
-  filter: CostFilter,
+  filter: ReportFilter,
+  starts: readonly CostStart[],
   entriesByProductId: EntriesByProductId,
 ): Promise<ProductRow<StockDay>[]> {
   return [
-    ...(await listEarlierStockDays(context, filter)),
-    ...(await sumClosedStockDays(context, filter, entriesByProductId)),
+    ...(await listReceivingDays(context, starts, filter.fromDate)),
+    ...(await sumClosedStockDays(context, filter, starts, entriesByProductId)),
     ...(await listLiveStockDays(context, filter)),
   ];
 }
