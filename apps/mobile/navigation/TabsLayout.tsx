@@ -6,6 +6,8 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
+import { InterruptedFormSheet } from '@/features/recovery/components/InterruptedFormSheet';
+
 import { BottomTabBar } from './BottomTabBar';
 import { DESTINATIONS } from './destinations';
 import { SideNavigation } from './SideNavigation';
@@ -39,6 +41,7 @@ export function TabsLayout(): ReactNode {
           <Tabs.Screen key={routeName} name={routeName} />
         ))}
       </Tabs>
+      <InterruptedFormSheet />
     </SafeAreaInsetsContext>
   );
 }

@@ -9,11 +9,13 @@ const JPEG_BYTES = new Uint8Array([0xff, 0xd8]);
 const mockFiles = new Map<string, Uint8Array>();
 const mockRequestPermission = jest.fn();
 const mockLaunchPicker = jest.fn();
+const mockGetPendingResult = jest.fn();
 const mockManipulate = jest.fn();
 const mockSaveImage = jest.fn();
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: () => mockRequestPermission(),
+  getPendingResultAsync: () => mockGetPendingResult(),
   launchCameraAsync: () => mockLaunchPicker('camera'),
   launchImageLibraryAsync: () => mockLaunchPicker('library'),
 }));
@@ -108,4 +110,34 @@ it('rejects and deletes the picked copy when the conversion fails', async () => 
     'conversion failed',
   );
   expect(mockFiles.size).toBe(0);
+});
+
+describe('getPendingPhoto', () => {
+  it('converts the photo that was taken while the app was not running', async () => {
+    mockGetPendingResult.mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: PICKED_URI }],
+    });
+
+    expect(await nativePhotoPicker.getPendingPhoto()).toEqual({
+      status: 'picked',
+      jpegBytes: JPEG_BYTES,
+    });
+  });
+
+  it('reports a cancellation when there is no pending result', async () => {
+    mockGetPendingResult.mockResolvedValue(null);
+
+    expect(await nativePhotoPicker.getPendingPhoto()).toEqual({
+      status: 'cancelled',
+    });
+  });
+
+  it('rejects when the picker failed', async () => {
+    mockGetPendingResult.mockResolvedValue({ code: 'ERR_PICK', message: '' });
+
+    await expect(nativePhotoPicker.getPendingPhoto()).rejects.toThrow(
+      'ERR_PICK',
+    );
+  });
 });

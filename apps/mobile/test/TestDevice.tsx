@@ -37,6 +37,8 @@ export class TestDevice {
     status: 'picked',
     jpegBytes: TEST_JPEG_BYTES,
   };
+  /** What the picker returned while the app was not running. */
+  pendingPhotoResult: PhotoPickResult = { status: 'cancelled' };
   requestCount = 0;
   statementCount = 0;
   private isOnline = true;
@@ -90,6 +92,7 @@ export class TestDevice {
       },
       photoPicker: {
         pickPhoto: async () => this.photoPickResult,
+        getPendingPhoto: async () => this.pendingPhotoResult,
         openSettings: jest.fn(),
       },
       printing: {

@@ -12,6 +12,14 @@ export interface StoreQueryCache {
   queryClient: QueryClient;
   /** Resolves when the visible queries reflect the store's latest change. */
   waitForQueries: () => Promise<void>;
+  /**
+   * Keeps the screens as they are until task settles. Use it around a system picker
+   * that a sheet presents: when a sync unmounts that sheet, iOS dismisses only the
+   * picker, and the sheet's empty modal then blocks every touch.
+   */
+  runWithPausedQueries: <Result>(
+    task: () => Promise<Result>,
+  ) => Promise<Result>;
 }
 
 export function createStoreQueryCache(store: OfflineStore): StoreQueryCache {
@@ -28,12 +36,39 @@ export function createStoreQueryCache(store: OfflineStore): StoreQueryCache {
   });
 
   let latestRefetch = Promise.resolve();
-  store.subscribe((changedTopics) => {
+  let pauseCount = 0;
+  let pausedTopics: ChangeTopic[] = [];
+
+  function invalidateTopics(changedTopics: ReadonlySet<ChangeTopic>): void {
+    if (pauseCount > 0) {
+      pausedTopics.push(...changedTopics);
+      return;
+    }
     latestRefetch = queryClient.invalidateQueries({
       predicate: ({ meta }) =>
         meta?.topics.some((topic) => changedTopics.has(topic)) ?? false,
     });
-  });
+  }
 
-  return { queryClient, waitForQueries: () => latestRefetch };
+  async function runWithPausedQueries<Result>(
+    task: () => Promise<Result>,
+  ): Promise<Result> {
+    pauseCount += 1;
+    try {
+      return await task();
+    } finally {
+      const changedTopics = new Set(pausedTopics);
+      pauseCount -= 1;
+      pausedTopics = [];
+      invalidateTopics(changedTopics);
+    }
+  }
+
+  store.subscribe(invalidateTopics);
+
+  return {
+    queryClient,
+    waitForQueries: () => latestRefetch,
+    runWithPausedQueries,
+  };
 }

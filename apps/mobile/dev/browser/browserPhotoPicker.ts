@@ -29,5 +29,6 @@ export const browserPhotoPicker: PhotoPickerService = {
       jpegBytes: new Uint8Array(await jpeg.arrayBuffer()),
     };
   },
+  getPendingPhoto: async () => ({ status: 'cancelled' }),
   openSettings: async () => {},
 };

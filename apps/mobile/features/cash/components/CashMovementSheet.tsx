@@ -15,8 +15,10 @@ import { DeleteEntryDialog } from '@/components/DeleteEntryDialog';
 import { useResolveShiftId } from '@/workspace/useResolveShiftId';
 import { ClosedDateNotice } from '@/features/history/components/ClosedDateNotice';
 import { PhotoField } from '@/features/photos/components/PhotoField';
+import type { InterruptedDepositForm } from '@/features/recovery/models/interruptedForm';
 import { useFormatters } from '@/formatting/useFormatters';
 import { useFieldSchemas } from '@/forms/useFieldSchemas';
+import { useRestoredValues } from '@/forms/useRestoredValues';
 import { useSaveEdits } from '@/workspace/useSaveEdits';
 
 interface CashMovementSheetProps {
@@ -25,6 +27,7 @@ interface CashMovementSheetProps {
   /** The record as it was when the sheet opened; absent for a new movement. */
   movement?: CashMovement;
   shiftId?: string | null;
+  restoredValues?: InterruptedDepositForm['values'];
   onClose: () => void;
 }
 
@@ -33,6 +36,7 @@ export function CashMovementSheet({
   type,
   movement,
   shiftId,
+  restoredValues,
   onClose,
 }: CashMovementSheetProps): ReactNode {
   const { t } = useTranslation(['cash', 'common']);
@@ -87,6 +91,7 @@ export function CashMovementSheet({
     validators: { onDynamic: schema },
     onSubmit: ({ value }) => saveMovement(schema.parse(value)),
   });
+  useRestoredValues(form, restoredValues);
 
   return (
     <FormSheet
@@ -137,6 +142,15 @@ export function CashMovementSheet({
               label={t('movements.depositPhoto')}
               value={field.state.value}
               onChange={field.handleChange}
+              isRestored={restoredValues !== undefined}
+              getFormState={() => ({
+                entity: 'cashMovement',
+                stationId: station.id,
+                date: businessDate,
+                movement,
+                shiftId,
+                values: form.state.values,
+              })}
             />
           )}
         </form.AppField>

@@ -13,8 +13,10 @@ import { z } from 'zod';
 
 import { ClosedDateNotice } from '@/features/history/components/ClosedDateNotice';
 import { PhotoField } from '@/features/photos/components/PhotoField';
+import type { InterruptedExpenseForm } from '@/features/recovery/models/interruptedForm';
 import { useFormatters } from '@/formatting/useFormatters';
 import { useFieldSchemas } from '@/forms/useFieldSchemas';
+import { useRestoredValues } from '@/forms/useRestoredValues';
 import { useBusinessDate } from '@/workspace/useBusinessDate';
 import { useSaveEdits } from '@/workspace/useSaveEdits';
 
@@ -31,12 +33,14 @@ export interface ExpenseSheetProps {
   fixedDate?: string;
   /** The shift of a new expense. When undefined, the date's open shift is used. */
   shiftId?: string | null;
+  restoredValues?: InterruptedExpenseForm['values'];
   onClose: () => void;
 }
 
 export function ExpenseFormSheet({
   fixedDate,
   shiftId,
+  restoredValues,
   onClose,
   ...records
 }: ExpenseSheetProps): ReactNode {
@@ -82,6 +86,7 @@ export function ExpenseFormSheet({
     validators: { onDynamic: schema },
     onSubmit: ({ value }) => saveExpense(schema.parse(value)),
   });
+  useRestoredValues(form, restoredValues);
   const date = useSelector(form.store, (state) => state.values.date);
   const balance = useDayState(station.id, date).data?.balance;
   const isDateClosed = balance?.status === 'closed';
@@ -170,6 +175,15 @@ export function ExpenseFormSheet({
             label={t('fields.photo')}
             value={field.state.value}
             onChange={field.handleChange}
+            isRestored={restoredValues !== undefined}
+            getFormState={() => ({
+              entity: 'expense',
+              stationId: station.id,
+              expense,
+              fixedDate,
+              shiftId,
+              values: form.state.values,
+            })}
           />
         )}
       </form.AppField>

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/services/ServicesContext';
+import { useWorkspace } from '@/workspace/WorkspaceContext';
 
 import { MAX_CHART_BYTE_COUNT } from '../models/parseTankChart';
 
@@ -21,6 +22,7 @@ export function ChartFilePicker({
 }: ChartFilePickerProps): ReactNode {
   const { t } = useTranslation('fuel');
   const { filePicker } = useServices();
+  const { runWithPausedQueries } = useWorkspace();
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function rejectFile(message: string): void {
@@ -30,7 +32,7 @@ export function ChartFilePicker({
 
   async function pickFile(): Promise<void> {
     try {
-      const file = await filePicker.pickTextFile();
+      const file = await runWithPausedQueries(() => filePicker.pickTextFile());
       if (!file) {
         return;
       }

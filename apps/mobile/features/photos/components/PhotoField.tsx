@@ -5,10 +5,13 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
 
-import { usePhotoPicker } from '../hooks/usePhotoPicker';
+import {
+  type PhotoPickerOptions,
+  usePhotoPicker,
+} from '../hooks/usePhotoPicker';
 import { PhotoPreview } from './PhotoPreview';
 
-interface PhotoFieldProps {
+interface PhotoFieldProps extends PhotoPickerOptions {
   label: string;
   /** The photo's id. */
   value: string | null;
@@ -20,10 +23,11 @@ export function PhotoField({
   label,
   value,
   onChange,
+  ...pickerOptions
 }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation('photos');
   const { photoPicker } = useServices();
-  const { pickPhoto, failure } = usePhotoPicker(onChange);
+  const { pickPhoto, failure } = usePhotoPicker(onChange, pickerOptions);
 
   if (value !== null) {
     return (
