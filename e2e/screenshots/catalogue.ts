@@ -1,3 +1,4 @@
+import { cashierGroup } from './scenes/cashier';
 import { emptyGroup } from './scenes/empty';
 import {
   firstDownloadGroup,
@@ -15,6 +16,7 @@ export const SCENE_GROUPS = [
   emptyGroup,
   clerkGroup,
   managerGroup,
+  cashierGroup,
   newUserGroup,
   firstDownloadGroup,
   signedOutGroup,

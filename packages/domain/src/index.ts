@@ -6,6 +6,7 @@ export * from './balances/openingValues';
 export * from './balances/steps';
 export * from './balances/transitionEdits';
 export * from './cash/expectedCash';
+export * from './cash/meterShift';
 export * from './cash/shifts';
 export * from './collections';
 export * from './dates/calendar';

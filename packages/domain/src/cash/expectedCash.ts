@@ -2,6 +2,7 @@ import { calculateTotal } from '../money/amounts';
 import type { CashBreakdown } from '../records/balance';
 import type { CashMovementType } from '../records/cash';
 import type { PaymentMethod } from '../records/paymentMethods';
+import { listDeductedPayments, type MeteredDay } from './meterShift';
 
 interface CashEntry {
   amount: number;
@@ -9,7 +10,7 @@ interface CashEntry {
 }
 
 /** The entries of one day that move cash. */
-export interface CashEntries {
+export interface CashEntries extends MeteredDay {
   saleLines: readonly (CashEntry & { paymentMethod: PaymentMethod })[];
   meterSegments: readonly CashEntry[];
   fuelPayments: readonly CashEntry[];
@@ -41,13 +42,18 @@ export function calculateCashBreakdown(
     );
   }
 
+  const fuelPayments =
+    shiftId === undefined
+      ? entries.fuelPayments
+      : listDeductedPayments(entries, shiftId);
+
   return {
     // The float stays in the drawer, so no shift hands it in.
     openingFloat: shiftId === undefined ? sumMovements('opening_float') : 0,
     cashSales:
       sumEntries(entries.saleLines.filter(isPaidInCash)) +
       sumEntries(entries.meterSegments) -
-      sumEntries(entries.fuelPayments),
+      calculateTotal(fuelPayments),
     customerPayments: sumEntries(entries.customerPayments.filter(isPaidInCash)),
     cashAdded: sumMovements('cash_added'),
     drawerExpenses: sumEntries(

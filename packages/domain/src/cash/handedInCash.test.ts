@@ -2,6 +2,15 @@ import { expect, it } from 'vitest';
 
 import { calculateHandedInCash } from './handedInCash';
 
+function buildShift(id: string, cashCounted: number | null) {
+  return {
+    id,
+    cashCounted,
+    openedAt: '2027-01-04T06:00:00.000Z',
+    handedOverAt: cashCounted === null ? null : '2027-01-04T14:00:00.000Z',
+  };
+}
+
 function calculateFor(
   overrides: Partial<Parameters<typeof calculateHandedInCash>[0]>,
 ) {
@@ -12,7 +21,7 @@ function calculateFor(
     customerPayments: [],
     cashMovements: [],
     expenses: [],
-    shifts: [{ cashCounted: 7950 }, { cashCounted: 6000 }],
+    shifts: [buildShift('first', 7950), buildShift('second', 6000)],
     ...overrides,
   });
 }
@@ -37,9 +46,20 @@ it('reports cash that came in outside any shift without adding it', () => {
   expect(cash).toMatchObject({ total: 13_950, receivedOutsideShifts: 200 });
 });
 
+it('deducts a cashier’s card total from the fuel that was read outside any shift', () => {
+  const cash = calculateFor({
+    meterSegments: [{ amount: 8000, shiftId: null }],
+    fuelPayments: [{ amount: 3000, shiftId: 'first' }],
+  });
+
+  expect(cash?.receivedOutsideShifts).toBe(5000);
+});
+
 it('returns null while a shift is open', () => {
   expect(
-    calculateFor({ shifts: [{ cashCounted: 7950 }, { cashCounted: null }] }),
+    calculateFor({
+      shifts: [buildShift('first', 7950), buildShift('second', null)],
+    }),
   ).toBeNull();
 });
 

@@ -15,7 +15,12 @@ export interface HandedInCash {
 
 /** Returns null unless the day has shifts and all of them are handed over. */
 export function calculateHandedInCash(
-  day: CashEntries & { shifts: readonly Pick<Shift, 'cashCounted'>[] },
+  day: Omit<CashEntries, 'shifts'> & {
+    shifts: readonly Pick<
+      Shift,
+      'id' | 'openedAt' | 'handedOverAt' | 'cashCounted'
+    >[];
+  },
 ): HandedInCash | null {
   const counts = day.shifts.flatMap(({ cashCounted }) =>
     cashCounted === null ? [] : [{ amount: cashCounted }],

@@ -171,8 +171,13 @@ function CustomerCreditRow(props: PaymentRowProps): ReactNode {
 function CashRemainder({ model }: { model: SalesModel }): ReactNode {
   const { t, formatters, currency } = model.context;
   const showsErrors = useShowsErrors();
-  const { meteredAmount, cashAmount, hasReadings, isOverpaid } =
-    useDraftSelector((entries) => calculateFuelTotals(model, entries));
+  const {
+    meteredAmount,
+    otherShiftAmount,
+    cashAmount,
+    hasReadings,
+    isOverpaid,
+  } = useDraftSelector((entries) => calculateFuelTotals(model, entries));
 
   if (!hasReadings) {
     return (
@@ -187,10 +192,16 @@ function CashRemainder({ model }: { model: SalesModel }): ReactNode {
         label={t('fuelPayments.metered')}
         value={formatters.formatAmount(meteredAmount, currency)}
       />
+      {otherShiftAmount > 0 && (
+        <KeyValueRow
+          label={t('fuelPayments.otherShifts')}
+          value={formatters.formatAmount(-otherShiftAmount, currency)}
+        />
+      )}
       <KeyValueRow
         strong
         label={t('fuelPayments.cash')}
-        tone={isOverpaid ? 'negative' : 'default'}
+        tone={cashAmount < 0 ? 'negative' : 'default'}
         value={formatters.formatAmount(cashAmount, currency)}
       />
       {isOverpaid && showsErrors && (

@@ -3,6 +3,7 @@ import {
   createId,
   deriveFuelPaymentId,
   listChangedEdits,
+  listDeductedPayments,
   listPaymentMethods,
   PAYMENT_METHODS,
   type FuelPayment,
@@ -103,6 +104,17 @@ export function buildPaymentRows(
     ...totalRows,
     ...[...customerRowIds].sort().map((rowId) => buildRow(rowId, 'credit')),
   ];
+}
+
+/** Lists the payments of other shifts that are deducted from the selected one once it has readings. */
+export function listOtherShiftPayments({
+  detail,
+  shiftId,
+}: Wizard): FuelPayment[] {
+  const meterSegments = [...detail.meterSegments, { shiftId }];
+  return listDeductedPayments({ ...detail, meterSegments }, shiftId).filter(
+    (payment) => payment.shiftId !== shiftId,
+  );
 }
 
 export function parsePaymentRow(

@@ -1,5 +1,13 @@
 import { parseReadings } from '../meters/parseReadings';
-import { calculateTotal, listUnsavedSteps } from '@forecount/domain';
+import {
+  calculateTotal,
+  findMeterShiftId,
+  hasMeterReadings,
+  listDeductedPayments,
+  listUnsavedSteps,
+  type BalanceDetail,
+  type FuelPayment,
+} from '@forecount/domain';
 import Big from 'big.js';
 
 import type { UnsavedInput } from '../draft/useUnsavedInput';
@@ -56,12 +64,10 @@ function listUnsavedStepNotices({
 function listInvalidFuelNotices(
   { detail, inputContext: { t } }: Wizard,
   shiftId: string | null,
+  payments: readonly FuelPayment[],
 ): ReviewNotice[] {
   const segments = detail.meterSegments.filter(
     (segment) => segment.shiftId === shiftId,
-  );
-  const payments = detail.fuelPayments.filter(
-    (payment) => payment.shiftId === shiftId,
   );
   const hasNegativeVolume = segments.some(({ volume }) => Big(volume).lt(0));
   if (
@@ -76,6 +82,32 @@ function listInvalidFuelNotices(
       title: t(`notices.${cause}.title`),
       message: t(`notices.${cause}.message`),
       isBlocking: true,
+      stepName: 'sales',
+      shiftId: segments.length > 0 ? shiftId : payments[0]?.shiftId,
+    },
+  ];
+}
+
+/** Only the shift's own payments can block it, because a clerk cannot correct those of another shift. */
+function listHandoverFuelNotices(
+  wizard: Wizard,
+  shiftId: string,
+): ReviewNotice[] {
+  const { detail, inputContext } = wizard;
+  const { t, formatters, currency } = inputContext;
+  const payments = detail.fuelPayments.filter(
+    (payment) => payment.shiftId === shiftId,
+  );
+  if (payments.length === 0 || hasMeterReadings(detail, shiftId)) {
+    return listInvalidFuelNotices(wizard, shiftId, payments);
+  }
+  return [
+    {
+      title: t('notices.paymentsWithoutReadings.title'),
+      message: t('notices.paymentsWithoutReadings.message', {
+        amount: formatters.formatCurrency(calculateTotal(payments), currency),
+      }),
+      isBlocking: false,
       stepName: 'sales',
       shiftId,
     },
@@ -160,6 +192,15 @@ function listOpenShiftNotices({
     }));
 }
 
+/** Returns the shift that should hold the day's last readings. A cashier's shift stands for the one that it pays for. */
+function findLastMeterShiftId(detail: BalanceDetail): string | null {
+  const shiftId = detail.shifts.at(-1)?.id ?? null;
+  const hasPayments = detail.fuelPayments.some(
+    (payment) => payment.shiftId === shiftId,
+  );
+  return hasPayments ? (findMeterShiftId(detail, shiftId) ?? shiftId) : shiftId;
+}
+
 /** Lists the first obstacle to closing the day, or the warnings once there is none. */
 export function listCloseNotices(
   wizard: Wizard,
@@ -170,7 +211,11 @@ export function listCloseNotices(
     ...listUnsavedInputNotices(wizard, unsavedInput),
     ...listUnsavedStepNotices(wizard),
     ...[...shiftIds, null].flatMap((shiftId) =>
-      listInvalidFuelNotices(wizard, shiftId),
+      listInvalidFuelNotices(
+        wizard,
+        shiftId,
+        listDeductedPayments(wizard.detail, shiftId),
+      ),
     ),
   ];
   return blockingNotice
@@ -178,7 +223,7 @@ export function listCloseNotices(
     : [
         ...listOpenShiftNotices(wizard),
         ...listFuelPriceNotices(wizard),
-        ...listUnreadMeterNotices(wizard, shiftIds.at(-1) ?? null),
+        ...listUnreadMeterNotices(wizard, findLastMeterShiftId(wizard.detail)),
       ];
 }
 
@@ -192,7 +237,7 @@ export function listHandoverNotices(
   );
   return [
     ...listUnsavedInputNotices(wizard, unsavedSales),
-    ...listInvalidFuelNotices(wizard, shiftId),
+    ...listHandoverFuelNotices(wizard, shiftId),
     ...listUnreadMeterNotices(wizard, shiftId),
   ].slice(0, 1);
 }

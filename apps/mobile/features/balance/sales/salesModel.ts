@@ -3,6 +3,7 @@ import {
   BALANCE_STEPS,
   calculateTotal,
   PAYMENT_METHODS,
+  type FuelPayment,
   type PaymentMethod,
   type RecordEdit,
 } from '@forecount/domain';
@@ -14,6 +15,7 @@ import { buildReadingEdits, parseReadings } from '../meters/parseReadings';
 import {
   buildPaymentEdits,
   buildPaymentRows,
+  listOtherShiftPayments,
   parsePaymentRow,
   type PaymentRow,
 } from '../meters/paymentRows';
@@ -31,15 +33,18 @@ export interface SalesModel {
   context: InputContext;
   nozzleGroups: NozzleGroup[];
   paymentRows: PaymentRow[];
+  otherShiftPayments: FuelPayment[];
   saleGroups: SaleGroup[];
   saleRows: SaleRow[];
 }
 
 export interface FuelTotals {
   meteredAmount: number;
+  /** The fuel payments of other shifts that are deducted from this one. */
+  otherShiftAmount: number;
   /** The metered amount less the non-cash payments. */
   cashAmount: number;
-  /** False before the first reading, so payments can be entered during the day. */
+  /** Counts only the shift's own payments, and is false before its first reading. */
   isOverpaid: boolean;
   hasReadings: boolean;
 }
@@ -70,6 +75,7 @@ export function buildSalesModel(
     context: wizard.inputContext,
     nozzleGroups,
     paymentRows: hasFuelPayments ? paymentRows : [],
+    otherShiftPayments: listOtherShiftPayments(wizard),
     saleGroups,
     saleRows: saleGroups.flatMap((group) => group.rows),
   };
@@ -86,7 +92,7 @@ export function listFuelRowIds({
 }
 
 export function calculateFuelTotals(
-  { nozzleGroups, paymentRows, context }: SalesModel,
+  { nozzleGroups, paymentRows, otherShiftPayments, context }: SalesModel,
   entries: DraftEntries,
 ): FuelTotals {
   const readings = nozzleGroups.flatMap((group) =>
@@ -96,15 +102,17 @@ export function calculateFuelTotals(
     parsePaymentRow(row, entries[row.id], context),
   );
   const meteredAmount = calculateTotal(readings);
-  const cashAmount = meteredAmount - calculateTotal(payments);
+  const paidAmount = calculateTotal(payments);
   const hasReadings = readings.some(
     ({ row, fields }) => fields !== null && row.boundary !== 'price_change',
   );
+  const otherShiftAmount = hasReadings ? calculateTotal(otherShiftPayments) : 0;
   return {
     meteredAmount,
-    cashAmount,
+    otherShiftAmount,
+    cashAmount: meteredAmount - paidAmount - otherShiftAmount,
     hasReadings,
-    isOverpaid: hasReadings && cashAmount < 0,
+    isOverpaid: hasReadings && paidAmount > meteredAmount,
   };
 }
 
@@ -117,6 +125,7 @@ export function calculateSalesTotals(
   const payments = [
     ...saleRows.map((row) => parseSaleRow(row, entries[row.id], context)),
     ...paymentRows.map((row) => parsePaymentRow(row, entries[row.id], context)),
+    ...(hasReadings ? model.otherShiftPayments : []),
     {
       paymentMethod: 'cash',
       amount: hasReadings ? cashAmount : Math.max(cashAmount, 0),

@@ -1,4 +1,8 @@
-import { sortByKey, type PaymentMethod } from '@forecount/domain';
+import {
+  findMeterShiftId,
+  sortByKey,
+  type PaymentMethod,
+} from '@forecount/domain';
 import type { ExportDay } from '@forecount/offline-store';
 
 import { createAmountCell, createNumberCell } from '@/documents/csv';
@@ -27,11 +31,8 @@ interface Sale {
  * payment as two rows that move its amount from cash to its method. The amounts
  * then add up both by product and by payment method.
  */
-function listSales({
-  saleLines,
-  meterSegments,
-  fuelPayments,
-}: ExportDay): Sale[] {
+function listSales(day: ExportDay): Sale[] {
+  const { saleLines, meterSegments, fuelPayments } = day;
   return [
     ...saleLines.map((line): Sale => ({ ...line, type: 'line' })),
     ...sortByKey(meterSegments, (segment) => segment.nozzleId).map(
@@ -49,7 +50,7 @@ function listSales({
           type: 'transfer',
           amount: -payment.amount,
           paymentMethod: 'cash',
-          shiftId: payment.shiftId,
+          shiftId: findMeterShiftId(day, payment.shiftId),
         },
       ],
     ),
