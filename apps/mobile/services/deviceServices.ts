@@ -1,6 +1,7 @@
 import type { DatePickerProps } from '@forecount/ui';
 import type { ComponentType } from 'react';
 
+import type { BackButtonService } from './backButton';
 import type { CrashReporterService } from './crashReporter';
 import type { DatabaseService } from './database';
 import type { FilePickerService } from './filePicker';
@@ -19,6 +20,7 @@ export interface DeviceServices {
   apiBaseUrl: string;
   privacyPolicyUrl?: string;
   fetch: typeof fetch;
+  backButton: BackButtonService;
   crashReporter: CrashReporterService;
   database: DatabaseService;
   filePicker: FilePickerService;

@@ -1,3 +1,4 @@
+import { nativeBackButton } from './backButton';
 import { createSentryCrashReporter } from './crashReporter';
 import { nativeDatabase } from './database';
 import { NativeDatePicker } from './DatePicker';
@@ -18,6 +19,7 @@ export function createNativeServices(apiBaseUrl: string): DeviceServices {
     apiBaseUrl,
     privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
     fetch,
+    backButton: nativeBackButton,
     crashReporter: createSentryCrashReporter(
       process.env.EXPO_PUBLIC_SENTRY_DSN,
     ),

@@ -5,6 +5,7 @@ import type { DatePickerProps } from '@forecount/ui';
 import { TextInput } from 'react-native';
 
 import { TestLoginButtons } from '@/dev/TestLoginButtons';
+import { nativeBackButton } from '@/services/backButton';
 import type { DeviceServices } from '@/services/deviceServices';
 import type { PhotoPickResult } from '@/services/photoPicker';
 
@@ -54,6 +55,7 @@ export class TestDevice {
         }
         return serverFetch(input, init);
       },
+      backButton: nativeBackButton,
       crashReporter: {
         reportError: jest.fn(),
         reportSyncFailure: jest.fn(),

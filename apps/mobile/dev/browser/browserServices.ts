@@ -37,6 +37,7 @@ export function createBrowserServices(apiBaseUrl: string): DeviceServices {
     apiBaseUrl,
     privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
     fetch: fetch.bind(window),
+    backButton: { interceptPresses: () => () => {} },
     crashReporter: {
       reportError: console.error,
       reportSyncFailure: console.info,

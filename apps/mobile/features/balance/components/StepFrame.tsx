@@ -17,7 +17,11 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { useDraft } from '../draft/useDraft';
 import { useStepLayout } from '../hooks/useStepLayout';
 import { useWizard } from '../hooks/useWizard';
-import { getStepName, type StepName } from '../models/stepNames';
+import {
+  getPreviousStepName,
+  getStepName,
+  type StepName,
+} from '../models/stepNames';
 import { LockedInputBanner } from './LockedInputBanner';
 import { WizardTopBar } from './WizardTopBar';
 
@@ -92,7 +96,7 @@ function StepFooter({
   const styles = useStyles();
   const { openStep } = useWizard();
   const isCompact = useWidthClass() === 'compact';
-  const previousStep = getStepName(BALANCE_STEPS[stepName] - 1);
+  const previousStep = getPreviousStepName(stepName);
   const nextStep = getStepName(BALANCE_STEPS[stepName] + 1);
   const isActionStretched = isCompact && !footerSummary;
 

@@ -9,6 +9,7 @@ import { goBack } from '@/navigation/goBack';
 
 import { useBalanceSteps } from '../hooks/useBalanceSteps';
 import { useStepLayout } from '../hooks/useStepLayout';
+import { useSystemBack } from '../hooks/useSystemBack';
 import { useWizard } from '../hooks/useWizard';
 import type { StepName } from '../models/stepNames';
 
@@ -38,6 +39,8 @@ function WizardSteps({ stepName }: { stepName: StepName }): ReactNode {
     currentStep: BALANCE_STEPS[stepName],
     onStepPress: openStep,
   });
+  // Unlike the footer, the indicator is also mounted while a step loads.
+  useSystemBack(stepName);
 
   if (hasTable) {
     return <StepIndicator steps={steps} />;

@@ -13,3 +13,8 @@ export const STEP_NAMES = [
 export function getStepName(stepNumber: number): StepName | undefined {
   return STEP_NAMES[stepNumber - 1];
 }
+
+/** Returns undefined for the first step. */
+export function getPreviousStepName(stepName: StepName): StepName | undefined {
+  return STEP_NAMES[STEP_NAMES.indexOf(stepName) - 1];
+}
