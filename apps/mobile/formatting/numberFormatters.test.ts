@@ -46,3 +46,21 @@ it.each([
 ])('formats a change of %d percent as %s', (percentage, expected) => {
   expect(english.formatPercentChange(percentage)).toBe(expected);
 });
+
+it.each([
+  ['en', '1250000', '1,250,000'],
+  ['en', '1250,50', '1,250.50'],
+  ['en', '1250.', '1,250'],
+  ['fr', '1250.5', '1\u202F250,5'],
+  ['fr', '15.000', '15.000'],
+  ['en', '1,234', '1,234'],
+  ['en', '1250abc', '1250abc'],
+  ['en', '', ''],
+] as const)(
+  'formatTypedNumber in %s shows "%s" as "%s"',
+  (language, text, expected) => {
+    expect(createNumberFormatters(language, ',').formatTypedNumber(text)).toBe(
+      expected,
+    );
+  },
+);

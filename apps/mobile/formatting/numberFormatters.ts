@@ -18,6 +18,9 @@ const NARROW_NO_BREAK_SPACE = '\u202F';
 /** A longer unit is a word, which may wrap below its price. */
 const MAX_UNIT_SYMBOL_LENGTH = 2;
 
+/** After four digits a separator can only be a decimal mark, whatever the field and the device. */
+const UNGROUPED_NUMBER = /^([1-9]\d{3,})(?:[.,](\d*))?$/;
+
 const SYMBOLS = {
   en: {
     decimal: '.',
@@ -57,6 +60,8 @@ export interface NumberFormatters {
   formatPercent: (percentage: string | number) => string;
   /** +5.8%, with at most one decimal. */
   formatPercentChange: (percentage: string | number) => string;
+  /** 1,250,000 for the typed text 1250000. Any other form of text is returned as typed. */
+  formatTypedNumber: (text: string) => string;
   /** Initial text of a quantity or percentage field. It parses back to value. */
   formatDecimalInput: (value: string | null | undefined) => string;
   /** Initial text of an amount, price or cost field. It parses back to minorUnits. */
@@ -137,6 +142,13 @@ export function createNumberFormatters(
     formatPercentChange(percentage) {
       const value = Big(percentage).round(1);
       return (value.gt(0) ? '+' : '') + formatDecimal(value) + symbols.percent;
+    },
+    formatTypedNumber(text) {
+      const [, integer, fraction = ''] =
+        UNGROUPED_NUMBER.exec(text.trim()) ?? [];
+      return integer
+        ? formatDecimal(`${integer}.${fraction}0`, fraction.length)
+        : text;
     },
     formatDecimalInput: (value) =>
       value ? splitDecimal(value, 0).join(inputDecimalMark) : '',

@@ -1,5 +1,6 @@
 import {
   DatePickerProvider,
+  FormatNumberTextContext,
   ThemeProvider,
   themes,
   Toaster,
@@ -30,14 +31,14 @@ const NAVIGATION_THEMES = {
   },
 };
 
-/** Gives the UI kit its colour scheme, translated labels and date picker. */
+/** Gives the UI kit its colour scheme, translated labels, number format and date picker. */
 export function AppearanceProvider({
   children,
 }: {
   children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatTypedNumber } = useFormatters();
   const { DatePicker, setSystemAppearance } = useServices();
   const appearance = usePreferences((state) => state.appearance);
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -53,7 +54,9 @@ export function AppearanceProvider({
     <ThemeProvider colorScheme={colorScheme} labels={labels}>
       <NavigationThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
         <DatePickerProvider Picker={DatePicker} formatDate={formatDate}>
-          {children}
+          <FormatNumberTextContext value={formatTypedNumber}>
+            {children}
+          </FormatNumberTextContext>
         </DatePickerProvider>
       </NavigationThemeProvider>
       <Toaster />

@@ -29,6 +29,7 @@ export {
 } from './inputs/DatePickerProvider';
 export { InputError, InputFrame } from './inputs/InputFrame';
 export { NumberInput, type NumberInputProps } from './inputs/NumberInput';
+export { FormatNumberTextContext } from './inputs/numberText';
 export { matchesSearch, type Option } from './inputs/options';
 export { SearchInput } from './inputs/SearchInput';
 export { SegmentedControl } from './inputs/SegmentedControl';

@@ -213,3 +213,15 @@ it('does not let a clerk change the expense of someone else', async () => {
   ).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
+
+it('groups the digits of an amount that is not focused', async () => {
+  await renderApp({
+    route: '/expenses',
+    edits: [buildStation({ currency: 'XOF' })],
+  });
+  await pressButton('Add expense');
+
+  await fillField('Amount', '1250000');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1,250,000');
+});

@@ -20,23 +20,9 @@ export function TextField(props: FieldProps<TextInputProps>): ReactNode {
   return <TextInput {...props} {...binding} />;
 }
 
-interface NumberFieldProps extends FieldProps<NumberInputProps> {
-  /** Returns the displayValue for the typed text, or undefined to show it as typed. */
-  formatValue?: (text: string) => string | undefined;
-}
-
-export function NumberField({
-  formatValue,
-  ...props
-}: NumberFieldProps): ReactNode {
+export function NumberField(props: FieldProps<NumberInputProps>): ReactNode {
   const binding = useFieldBinding<string, TextInputInstance>(props);
-  return (
-    <NumberInput
-      displayValue={formatValue?.(binding.value)}
-      {...props}
-      {...binding}
-    />
-  );
+  return <NumberInput {...props} {...binding} />;
 }
 
 export function SelectField(props: SelectBaseProps<string>): ReactNode {

@@ -1,12 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { createStyles } from '../theme/createStyles';
 import { useLabels } from '../theme/labels';
+import { FormatNumberTextContext } from './numberText';
 import { TextInput, type TextInputProps } from './TextInput';
 
 export interface NumberInputProps extends TextInputProps {
-  /** The formatted value, shown while the input is valid and not focused. */
+  /** Shown while the input is valid and not focused. Defaults to value with grouped digits. */
   displayValue?: string;
   returnKeyType?: 'next' | 'done';
 }
@@ -18,7 +19,7 @@ function focusNextInput(): void {
 /** value is the text as typed. The caller parses it. */
 export function NumberInput({
   value,
-  displayValue = value,
+  displayValue,
   returnKeyType = 'next',
   onChange,
   onFocus,
@@ -31,6 +32,8 @@ export function NumberInput({
   const labels = useLabels();
   const [isFocused, setIsFocused] = useState(false);
   const [selection, setSelection] = useState<TextInputProps['selection']>();
+  const formatText = use(FormatNumberTextContext);
+  const unfocusedText = displayValue ?? formatText(value);
   const hasNext = returnKeyType === 'next';
 
   return (
@@ -40,7 +43,7 @@ export function NumberInput({
       autoCorrect={false}
       selectTextOnFocus
       {...inputProps}
-      value={isFocused || inputProps.error ? value : displayValue}
+      value={isFocused || inputProps.error ? value : unfocusedText}
       selection={selection}
       returnKeyType={returnKeyType}
       // The iOS keypad has no return key. This adds one in a bar above it.
@@ -56,8 +59,8 @@ export function NumberInput({
       }}
       onFocus={(event) => {
         setIsFocused(true);
-        // Replacing displayValue with value cancels selectTextOnFocus.
-        if (displayValue !== value)
+        // Replacing unfocusedText with value cancels selectTextOnFocus.
+        if (unfocusedText !== value)
           setSelection({ start: 0, end: value.length });
         onFocus?.(event);
       }}
