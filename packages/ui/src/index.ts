@@ -20,7 +20,7 @@ export { SetChangedSheetCountContext } from './forms/changedSheets';
 export { FormSheet } from './forms/FormSheet';
 export { getErrorMessage } from './forms/getErrorMessage';
 export { submitForm } from './forms/submitForm';
-export { useAppForm, withForm } from './forms/useAppForm';
+export { useAppForm, withFieldGroup, withForm } from './forms/useAppForm';
 export { CodeInput } from './inputs/CodeInput';
 export { DateInput } from './inputs/DateInput';
 export {

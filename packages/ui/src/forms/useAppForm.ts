@@ -29,7 +29,7 @@ const formHook = createFormHook({
   formComponents: { SubmitButton },
 });
 
-export const { withForm } = formHook;
+export const { withFieldGroup, withForm } = formHook;
 
 /** Runs validators.onDynamic on the first submit, then on every change. */
 export const useAppForm: typeof formHook.useAppForm = (options) =>

@@ -1,9 +1,4 @@
-import {
-  createId,
-  type Nozzle,
-  type Product,
-  type Station,
-} from '@forecount/domain';
+import { type Nozzle, type Product, type Station } from '@forecount/domain';
 import { Figure, FormSheet, InputFrame, useAppForm } from '@forecount/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +11,8 @@ import { useEquipmentEdits } from '../hooks/useEquipmentEdits';
 import {
   createEquipmentShape,
   getInitialProductId,
-  listFuelOptions,
 } from '../models/equipmentForm';
+import { EquipmentFields } from './EquipmentFields';
 
 interface NozzleSheetProps {
   station: Station;
@@ -38,15 +33,8 @@ export function NozzleSheet({
   const { t } = useTranslation(['fuel', 'common']);
   const { formatDate, formatDecimalInput, formatQuantity } = useFormatters();
   const fields = useFieldSchemas();
-  const { saveAndClose, archiveAction, errorMessage } = useEquipmentEdits(
-    station,
-    nozzle,
-    onClose,
-  );
-  const [target] = useState(() => ({
-    recordId: nozzle?.id ?? createId(),
-    baseOpId: nozzle?.lastOpId ?? null,
-  }));
+  const { target, saveAndClose, archiveAction, errorMessage } =
+    useEquipmentEdits(station, nozzle, onClose);
   const [defaultValues] = useState(() => ({
     name: nozzle?.name ?? '',
     productId: getInitialProductId(products, nozzle),
@@ -82,22 +70,13 @@ export function NozzleSheet({
       error={errorMessage}
       onClose={onClose}
     >
-      <form.AppField name="name">
-        {(field) => (
-          <field.TextField
-            label={t('name')}
-            placeholder={t('nozzles.namePlaceholder')}
-          />
-        )}
-      </form.AppField>
-      <form.AppField name="productId">
-        {(field) => (
-          <field.SelectField
-            label={t('product')}
-            options={listFuelOptions(products, nozzle)}
-          />
-        )}
-      </form.AppField>
+      <EquipmentFields
+        form={form}
+        fields={{ name: 'name', productId: 'productId' }}
+        equipment={nozzle}
+        products={products}
+        namePlaceholder={t('nozzles.namePlaceholder')}
+      />
       {nozzle?.readingDate ? (
         <InputFrame
           label={t('nozzles.reading')}

@@ -1,5 +1,4 @@
 import {
-  createId,
   type CalibrationRow,
   isActiveFuel,
   type Product,
@@ -11,7 +10,6 @@ import {
   Column,
   Divider,
   FormSheet,
-  Grid,
   SectionHeader,
   Text,
   useAppForm,
@@ -28,10 +26,10 @@ import { useEquipmentEdits } from '../hooks/useEquipmentEdits';
 import {
   createEquipmentShape,
   getInitialProductId,
-  listFuelOptions,
 } from '../models/equipmentForm';
 import { ChartPreview } from './ChartPreview';
 import { ChartSheet } from './ChartSheet';
+import { EquipmentFields } from './EquipmentFields';
 
 interface TankSheetProps {
   station: Station;
@@ -52,16 +50,9 @@ export function TankSheet({
   const { t } = useTranslation(['fuel', 'common']);
   const { formatDecimalInput } = useFormatters();
   const fields = useFieldSchemas();
-  const { saveAndClose, archiveAction, errorMessage } = useEquipmentEdits(
-    station,
-    tank,
-    onClose,
-  );
+  const { target, saveAndClose, archiveAction, errorMessage } =
+    useEquipmentEdits(station, tank, onClose);
   const [isEditingChart, setIsEditingChart] = useState(false);
-  const [target] = useState(() => ({
-    recordId: tank?.id ?? createId(),
-    baseOpId: tank?.lastOpId ?? null,
-  }));
   const [defaultValues] = useState(() => ({
     name: tank?.name ?? '',
     productId: getInitialProductId(products, tank),
@@ -116,23 +107,13 @@ export function TankSheet({
       error={errorMessage}
       onClose={onClose}
     >
-      <form.AppField name="name">
-        {(field) => (
-          <field.TextField
-            label={t('name')}
-            placeholder={t('tanks.namePlaceholder')}
-          />
-        )}
-      </form.AppField>
-      <Grid minColumnWidth={160}>
-        <form.AppField name="productId">
-          {(field) => (
-            <field.SelectField
-              label={t('product')}
-              options={listFuelOptions(products, tank)}
-            />
-          )}
-        </form.AppField>
+      <EquipmentFields
+        form={form}
+        fields={{ name: 'name', productId: 'productId' }}
+        equipment={tank}
+        products={products}
+        namePlaceholder={t('tanks.namePlaceholder')}
+      >
         <form.AppField name="capacity">
           {(field) => (
             <field.NumberField
@@ -142,7 +123,7 @@ export function TankSheet({
             />
           )}
         </form.AppField>
-      </Grid>
+      </EquipmentFields>
       <Divider />
       <Column gap="md">
         <SectionHeader

@@ -1,5 +1,6 @@
-import type { RecordEdit, Station } from '@forecount/domain';
+import { createId, type RecordEdit, type Station } from '@forecount/domain';
 import { showToast, type Action } from '@forecount/ui';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveEdits } from '@/workspace/useSaveEdits';
@@ -10,6 +11,8 @@ import {
 } from '../models/equipmentEdits';
 
 interface EquipmentEdits {
+  /** The record to save, as it was when the form opened. */
+  target: { recordId: string; baseOpId: string | null };
   saveAndClose: (edit: RecordEdit) => Promise<void>;
   /** Undefined for new equipment. */
   archiveAction: Action | undefined;
@@ -23,6 +26,10 @@ export function useEquipmentEdits(
 ): EquipmentEdits {
   const { t } = useTranslation(['fuel', 'common']);
   const { saveEdits, errorMessage } = useSaveEdits();
+  const [target] = useState(() => ({
+    recordId: equipment?.id ?? createId(),
+    baseOpId: equipment?.lastOpId ?? null,
+  }));
 
   async function saveAndClose(edit: RecordEdit): Promise<void> {
     if (await saveEdits([edit])) {
@@ -46,6 +53,7 @@ export function useEquipmentEdits(
   }
 
   return {
+    target,
     saveAndClose,
     archiveAction: equipment && {
       label: t('common:actions.archive'),
