@@ -1,9 +1,17 @@
+import { setStringAsync } from 'expo-clipboard';
 import { File, Paths } from 'expo-file-system';
 
-import { createNativeError, nativeModules } from '@/test/nativeModules';
+import {
+  createNativeError,
+  nativeModules,
+  shareModules,
+} from '@/test/nativeModules';
 
 import { nativePrinting } from './printing';
 import { nativeSharing } from './sharing';
+
+// jest-expo prefers this package's own mock of its native module to one in nativeModules.
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const { shareAsync } = nativeModules.ExpoSharing;
 const { printToFileAsync } = nativeModules.ExpoPrint;
@@ -61,6 +69,62 @@ describe('shareTextFile', () => {
     shareAsync.mockRejectedValue(createNativeError('ERR_SHARING_IN_PROGRESS'));
 
     await expect(shareCsv(['a'])).rejects.toThrow('ERR_SHARING_IN_PROGRESS');
+  });
+});
+
+describe('shareMessage', () => {
+  /** Android's module returns a promise, and iOS's takes callbacks. Both get the content first. */
+  function mockShareSheet(openSheet: (content: unknown) => Promise<boolean>) {
+    shareModules.ShareModule.share.mockImplementation((content) =>
+      openSheet(content).then(() => ({ action: 'sharedAction' })),
+    );
+    shareModules.ActionSheetManager.showShareActionSheetWithOptions.mockImplementation(
+      (content, onFailure, onSuccess) =>
+        openSheet(content).then(onSuccess, onFailure),
+    );
+  }
+
+  it('passes the message to the system share sheet', async () => {
+    const openSheet = jest.fn().mockResolvedValue(true);
+    mockShareSheet(openSheet);
+
+    await nativeSharing.shareMessage('Code K7M2QX');
+
+    expect(openSheet).toHaveBeenCalledWith(
+      expect.objectContaining({ message: 'Code K7M2QX' }),
+    );
+  });
+
+  it('resolves when the user dismisses the share sheet', async () => {
+    mockShareSheet(async () => false);
+
+    await expect(nativeSharing.shareMessage('Code')).resolves.toBeUndefined();
+  });
+
+  it('rejects when the share sheet cannot open', async () => {
+    mockShareSheet(() => Promise.reject(createNativeError('E_UNABLE_TO_OPEN')));
+
+    await expect(nativeSharing.shareMessage('Code')).rejects.toThrow(
+      'E_UNABLE_TO_OPEN',
+    );
+  });
+});
+
+describe('copyText', () => {
+  it('writes the text to the clipboard', async () => {
+    await nativeSharing.copyText('K7M2QX');
+
+    expect(setStringAsync).toHaveBeenCalledWith('K7M2QX');
+  });
+
+  it('rejects when the clipboard is unavailable', async () => {
+    jest
+      .mocked(setStringAsync)
+      .mockRejectedValueOnce(createNativeError('ERR_CLIPBOARD_UNAVAILABLE'));
+
+    await expect(nativeSharing.copyText('K7M2QX')).rejects.toThrow(
+      'ERR_CLIPBOARD_UNAVAILABLE',
+    );
   });
 });
 

@@ -4,6 +4,11 @@ import { NativeModules } from 'react-native';
 
 export const androidDialogModule = { open: jest.fn(), dismiss: jest.fn() };
 
+export const shareModules = {
+  ActionSheetManager: { showShareActionSheetWithOptions: jest.fn() },
+  ShareModule: { share: jest.fn() },
+};
+
 export const nativeModules = {
   ExpoAppleAuthentication: { requestAsync: jest.fn() },
   ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
@@ -26,6 +31,7 @@ export const nativeModules = {
 
 Object.assign(globalThis.expo.modules, nativeModules);
 Object.assign(NativeModules, {
+  ...shareModules,
   RNCDatePicker: androidDialogModule,
   RNCTimePicker: androidDialogModule,
   RNCMaterialDatePicker: {},
@@ -33,7 +39,7 @@ Object.assign(NativeModules, {
 });
 
 beforeEach(() => {
-  [...Object.values(nativeModules), androidDialogModule]
+  [...Object.values({ ...nativeModules, ...shareModules }), androidDialogModule]
     .flatMap((nativeModule) => Object.values(nativeModule))
     .filter(jest.isMockFunction)
     .forEach((mockFunction) => mockFunction.mockReset());
