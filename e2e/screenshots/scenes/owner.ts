@@ -58,6 +58,10 @@ export const ownerGroup: SceneGroup = {
       await app.fillField('balance:dips.heightLabel', '119');
     },
     'wizard-shift-choice': buildScene(getStepRoute(RABAT, 'sales')),
+    'wizard-shift-member': buildScene(
+      getStepRoute(RABAT, 'sales'),
+      'balance:shifts.openForMember',
+    ),
 
     history: buildScene('/history'),
     'history-period': buildScene('/history', 'common:dateRange.label'),

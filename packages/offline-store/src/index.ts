@@ -25,6 +25,7 @@ export * from './queries/getRecord';
 export * from './queries/listBalanceOverviews';
 export * from './queries/listOpenBalances';
 export * from './queries/listProducts';
+export * from './queries/listStationMembers';
 export * from './queries/listStations';
 export * from './queries/listUserProfiles';
 export * from './queries/reports';

@@ -11,8 +11,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWizard } from '../hooks/useWizard';
+import { MemberShiftButton } from './MemberShiftButton';
 import { canOpenShift, hasShiftSales, isShiftOpen } from './shiftRules';
 import { useOpenShift } from './useOpenShift';
+import { useShiftCandidates } from './useShiftCandidates';
 import { useShiftLabels } from './useShiftLabels';
 
 const NO_SHIFT = 'none';
@@ -33,6 +35,8 @@ export function ShiftControls({
   const { detail, member, lock, isShiftReadOnly } = useWizard();
   const { getShiftName, getShiftPeriod } = useShiftLabels();
   const openShift = useOpenShift();
+  const otherMembers = useShiftCandidates();
+  const canOpenOwnShift = canOpenShift(detail, member);
   const [isChoosing, setIsChoosing] = useState(false);
   const offersNoShift =
     shift === null ||
@@ -47,10 +51,24 @@ export function ShiftControls({
     ...(offersNoShift ? [{ value: NO_SHIFT, label: t('shifts.none') }] : []),
   ];
 
-  async function openOwnShift(): Promise<void> {
-    await openShift();
+  async function openMemberShift(userId: string): Promise<void> {
+    await openShift(userId);
     setIsChoosing(false);
   }
+
+  const footer = (
+    <>
+      <MemberShiftButton members={otherMembers} onSelect={openMemberShift} />
+      {canOpenOwnShift && (
+        <Button
+          variant="tinted"
+          icon="plus"
+          label={t('shifts.open')}
+          onPress={() => openMemberShift(member.userId)}
+        />
+      )}
+    </>
+  );
 
   return (
     <Row gap="sm" justify="space-between" wrap>
@@ -78,16 +96,7 @@ export function ShiftControls({
           value={shift?.id ?? NO_SHIFT}
           onChange={(value) => onSelect(value === NO_SHIFT ? null : value)}
           onClose={() => setIsChoosing(false)}
-          footer={
-            canOpenShift(detail, member) && (
-              <Button
-                variant="tinted"
-                icon="plus"
-                label={t('shifts.open')}
-                onPress={openOwnShift}
-              />
-            )
-          }
+          footer={(canOpenOwnShift || otherMembers.length > 0) && footer}
         />
       )}
     </Row>

@@ -7,8 +7,10 @@ import { usePermission } from '@/workspace/useMember';
 
 import { WizardTopBar } from '../components/WizardTopBar';
 import { useWizard } from '../hooks/useWizard';
+import { MemberShiftButton } from './MemberShiftButton';
 import { isShiftOpen } from './shiftRules';
 import { useOpenShift } from './useOpenShift';
+import { useShiftCandidates } from './useShiftCandidates';
 import { useShiftLabels } from './useShiftLabels';
 
 const CONTENT_WIDTH = 560;
@@ -21,9 +23,10 @@ export function ShiftGuard({ children }: { children: ReactNode }): ReactNode {
 
 function ShiftChoice(): ReactNode {
   const { t } = useTranslation('balance');
-  const { detail, selectShift } = useWizard();
+  const { detail, member, selectShift } = useWizard();
   const { getShiftName, getShiftPeriod } = useShiftLabels();
   const openShift = useOpenShift();
+  const otherMembers = useShiftCandidates();
   const canSkipShift = usePermission('edit_all_entries');
   const skipAction = {
     label: t('shifts.continueWithout'),
@@ -43,9 +46,13 @@ function ShiftChoice(): ReactNode {
             ? 'shifts.otherShiftOpen'
             : 'shifts.choiceMessage',
         )}
-        action={{ label: t('shifts.open'), onPress: openShift }}
+        action={{
+          label: t('shifts.open'),
+          onPress: () => openShift(member.userId),
+        }}
         secondaryAction={canSkipShift ? skipAction : undefined}
       />
+      <MemberShiftButton members={otherMembers} onSelect={openShift} />
       {detail.shifts.length > 0 && (
         <ListGroup title={t('shifts.earlierShifts')}>
           {detail.shifts.map((shift) => (

@@ -5,17 +5,17 @@ import { useSaveEdits } from '@/workspace/useSaveEdits';
 
 import { useWizard } from '../hooks/useWizard';
 
-/** Returns a function that opens a shift for the member and shows its sales. */
-export function useOpenShift(): () => Promise<void> {
+/** Returns a function that opens a shift for userId and shows its sales. */
+export function useOpenShift(): (userId: string) => Promise<void> {
   const wizard = useWizard();
-  const { detail, member, selectShift, openStep } = wizard;
+  const { detail, selectShift, openStep } = wizard;
   const { saveEdits } = useSaveEdits();
 
-  return async () => {
+  return async (userId) => {
     const recordId = createId();
     const payload = {
       balanceId: detail.balanceId,
-      userId: member.userId,
+      userId,
       cashCounted: null,
       currency: detail.station.currency,
     };
