@@ -62,6 +62,11 @@ export const ownerGroup: SceneGroup = {
       getStepRoute(RABAT, 'sales'),
       'balance:shifts.openForMember',
     ),
+    'wizard-shift-picker': buildScene(
+      getStepRoute(RABAT, 'sales'),
+      'balance:shifts.continueWithout',
+      'balance:shifts.none',
+    ),
 
     history: buildScene('/history'),
     'history-period': buildScene('/history', 'common:dateRange.label'),

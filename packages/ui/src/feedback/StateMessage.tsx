@@ -20,6 +20,8 @@ export interface StateMessageProps {
   secondaryAction?: Action;
   /** Adds a button with the built-in retry label. */
   onRetry?: AsyncHandler;
+  /** Further controls, between action and secondaryAction. */
+  children?: ReactNode;
 }
 
 /** The empty, no-match, error, offline and no-permission states. */
@@ -31,6 +33,7 @@ export function StateMessage({
   action,
   secondaryAction,
   onRetry,
+  children,
 }: StateMessageProps): ReactNode {
   const labels = useLabels();
 
@@ -60,6 +63,7 @@ export function StateMessage({
           onPress={onRetry}
         />
       )}
+      {children}
       {secondaryAction && <Button variant="link" {...secondaryAction} />}
     </Column>
   );

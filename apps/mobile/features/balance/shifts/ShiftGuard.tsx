@@ -51,8 +51,9 @@ function ShiftChoice(): ReactNode {
           onPress: () => openShift(member.userId),
         }}
         secondaryAction={canSkipShift ? skipAction : undefined}
-      />
-      <MemberShiftButton members={otherMembers} onSelect={openShift} />
+      >
+        <MemberShiftButton members={otherMembers} onSelect={openShift} />
+      </StateMessage>
       {detail.shifts.length > 0 && (
         <ListGroup title={t('shifts.earlierShifts')}>
           {detail.shifts.map((shift) => (
