@@ -106,6 +106,7 @@ export const ownerGroup: SceneGroup = {
     ),
     'products-no-match': buildScene('/products', 'products:filters.archived'),
     'products-detail': buildScene(PRODUCT_ROUTE),
+    'products-edit': buildScene(PRODUCT_ROUTE, 'common:actions.edit'),
     'products-prices': buildScene(PRODUCT_ROUTE, 'products:prices.title'),
     'products-cost': buildScene(PRODUCT_ROUTE, 'products:cost.title'),
     'products-archive': buildScene(PRODUCT_ROUTE, 'products:archive.action'),

@@ -1,6 +1,7 @@
 import {
   buildDeletion,
   buildDraft,
+  buildProduct,
   buildSale,
   buildStation,
   MONDAY,
@@ -80,6 +81,40 @@ it('17. an offline first sale is rejected and kept after a currency change', asy
   expect(await clerk.listFailedOps()).toMatchObject([
     { code: 'currency_mismatch', payload: { quantity: '40', currency: 'MAD' } },
   ]);
+});
+
+describe('a change of unit that races with the first sale', () => {
+  async function setUpUnitChange() {
+    const scenario = await setUpScenario(server);
+    const clerk = await scenario.addDevice('clerk');
+    await clerk.saveEdits(buildDraft(MONDAY), buildSale(MONDAY, { unit: 'L' }));
+    await scenario.owner.saveEdits(buildProduct({ unit: 'kg' }));
+    return { ...scenario, clerk };
+  }
+
+  it('is rejected and kept when the sale arrives first', async () => {
+    const { owner, clerk, syncToConvergence } = await setUpUnitChange();
+
+    expect(await syncToConvergence(clerk, owner)).toMatchObject({
+      product: [{ unit: 'L' }],
+      saleLine: [{ quantity: '40' }],
+    });
+    expect(await owner.listFailedOps()).toMatchObject([
+      { code: 'unit_locked', payload: { unit: 'kg' } },
+    ]);
+  });
+
+  it('leaves the sale as a failed entry when it arrives first', async () => {
+    const { owner, clerk, syncToConvergence } = await setUpUnitChange();
+
+    expect(await syncToConvergence(owner, clerk)).toMatchObject({
+      product: [{ unit: 'kg' }],
+      saleLine: [],
+    });
+    expect(await clerk.listFailedOps()).toMatchObject([
+      { code: 'unit_mismatch', payload: { quantity: '40', unit: 'L' } },
+    ]);
+  });
 });
 
 describe('20. a draft that is discarded while another device has a line', () => {

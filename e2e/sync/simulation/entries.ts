@@ -155,6 +155,7 @@ export const entryBuilders: Record<
   async saleLine(form) {
     const { id, choices, balanceId, quantity, unitPrice } = form;
     const customerId = await form.pickOptionalId('customer');
+    const product = await form.pickParent('product');
     const paymentMethod = choices.pickBoolean() ? 'cash' : 'card';
     return buildUpsert(
       'saleLine',
@@ -163,7 +164,8 @@ export const entryBuilders: Record<
         quantity,
         unitPrice,
         customerId,
-        productId: await form.pickId('product'),
+        productId: product?.id ?? choices.createId(),
+        unit: product?.unit,
         shiftId: await form.pickOptionalId('shift'),
         paymentMethod: customerId ? 'credit' : paymentMethod,
         currency: CURRENCY,

@@ -70,6 +70,7 @@ function changePayload({ choices }: Run, payload: Record<string, unknown>) {
     quantity: String(number / 100),
     unitPrice: String(number / 10),
     unitCost: String(number),
+    unit: number % 3 === 0 ? 'kg' : payload.unit,
     closingCounted: choices.pickBoolean(80) ? String(number) : null,
     dips: null,
     reading: String(Number(payload.reading) + (number % 10)),

@@ -95,6 +95,14 @@ it("keeps the device's totals and pending entries through its migrations", async
   expect(device.getStatus().pendingCount).toBe(5);
 });
 
+it('locks the unit of a product that has quantities, on both sides', async () => {
+  const device = await openStoredDevice();
+  const products = [{ unitLocked: true }];
+
+  expect((await readSnapshot(organisation)).product).toMatchObject(products);
+  expect(await device.listRecords('product')).toMatchObject(products);
+});
+
 it('applies each pending op once after both migrations', async () => {
   const device = await openStoredDevice();
 

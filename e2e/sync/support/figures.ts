@@ -171,6 +171,13 @@ export function expectConsistentFigures(snapshot: Snapshot) {
       expect(product.currentStock).toBe(
         closingsById.get(product.id) ?? product.initialStock,
       );
+      if (
+        selectRecords(snapshot.saleLine, { productId: product.id }).length > 0
+      ) {
+        expect(product.unitLocked, `unitLocked of product ${product.id}`).toBe(
+          true,
+        );
+      }
     }
     for (const nozzle of selectRecords(snapshot.nozzle, { stationId })) {
       expect(nozzle.lastReading).toBe(

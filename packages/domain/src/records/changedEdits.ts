@@ -32,8 +32,9 @@ export function listChangedEdits<E extends EditableEntity>({
   baseOpId,
   currency,
 }: FormRecord<E>): RecordEdit[] {
+  // A field that records do not store, such as a line's unit, is not a change.
   const storedPayload = storedRecord
-    ? extractPayload(entity, storedRecord, currency)
+    ? { ...payload, ...extractPayload(entity, storedRecord, currency) }
     : null;
   if (isEqual(payload, storedPayload)) {
     return [];

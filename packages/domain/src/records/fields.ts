@@ -90,6 +90,9 @@ export const percentageSchema = createDecimalSchema(
   (value) => value <= 100,
 );
 
+/** The product's unit when an op's quantities were typed. It is checked, not stored. */
+export const typedUnitSchema = nameSchema.optional();
+
 /** A quantity that the domain computed; it can be negative. */
 export const computedQuantitySchema = z.string().regex(/^-?\d+(\.\d{1,3})?$/);
 

@@ -12,6 +12,7 @@ import {
   positiveQuantitySchema,
   quantitySchema,
   recordMetadataShape,
+  typedUnitSchema,
   unitPriceSchema,
 } from './fields';
 import { METER_BOUNDARIES } from './meterBoundaries';
@@ -23,14 +24,19 @@ const equipmentShape = {
   archived: z.boolean(),
 };
 
-export const nozzlePayloadSchema = z.strictObject({
+const nozzleShape = {
   ...equipmentShape,
   initialReading: quantitySchema,
+};
+
+export const nozzlePayloadSchema = z.strictObject({
+  ...nozzleShape,
+  unit: typedUnitSchema,
 });
 
 export const nozzleSchema = z.object({
   ...recordMetadataShape,
-  ...nozzlePayloadSchema.shape,
+  ...nozzleShape,
   /** Closing reading at readingDate, or initialReading while readingDate is null. */
   lastReading: computedQuantitySchema,
   readingDate: dateSchema.nullable(),
@@ -85,18 +91,23 @@ const calibrationRowSchema = z.strictObject({
 });
 export type CalibrationRow = z.infer<typeof calibrationRowSchema>;
 
-export const tankPayloadSchema = z.strictObject({
+const tankShape = {
   ...equipmentShape,
   capacity: positiveQuantitySchema,
   /** Empty when the tank has no chart and dips are typed as volumes. */
   calibrationTable: z
     .array(calibrationRowSchema)
     .max(MAX_CALIBRATION_ROW_COUNT),
+};
+
+export const tankPayloadSchema = z.strictObject({
+  ...tankShape,
+  unit: typedUnitSchema,
 });
 
 export const tankSchema = z.object({
   ...recordMetadataShape,
-  ...tankPayloadSchema.shape,
+  ...tankShape,
   /** Volume of the latest dip on a closed balance, taken on dipDate. */
   lastDipVolume: computedQuantitySchema.nullable(),
   dipDate: dateSchema.nullable(),

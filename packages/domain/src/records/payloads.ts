@@ -15,7 +15,9 @@ export function extractPayload<E extends EditableEntity>(
   currency: string,
 ): PayloadByEntity[E] {
   const values: Record<string, unknown> = { currency, ...record };
-  const fieldNames = Object.keys(payloadSchemas[entity].shape);
+  const fieldNames = Object.keys(payloadSchemas[entity].shape).filter(
+    (name) => name in values,
+  );
   return Object.fromEntries(
     fieldNames.map((name) => [name, values[name]]),
   ) as PayloadByEntity[E];

@@ -9,6 +9,7 @@ import {
   positiveAmountSchema,
   quantitySchema,
   referenceSchema,
+  typedUnitSchema,
   unitPriceSchema,
 } from './fields';
 
@@ -31,6 +32,7 @@ const saleLineShape = {
 export const saleLinePayloadSchema = z.strictObject({
   ...saleLineShape,
   currency: currencySchema,
+  unit: typedUnitSchema,
 });
 
 export const saleLineSchema = z.object({

@@ -11,6 +11,7 @@ import {
   positiveQuantitySchema,
   quantitySchema,
   recordMetadataShape,
+  typedUnitSchema,
   unitCostSchema,
 } from './fields';
 
@@ -22,7 +23,7 @@ const tankDipSchema = z.strictObject({
 });
 export type TankDip = z.infer<typeof tankDipSchema>;
 
-export const stockLinePayloadSchema = z.strictObject({
+const stockLineShape = {
   balanceId: idSchema,
   productId: idSchema,
   /** Null means "not counted". With dips, it equals the sum of their volumes. */
@@ -33,11 +34,16 @@ export const stockLinePayloadSchema = z.strictObject({
     .max(MAX_DIP_COUNT)
     .nullable()
     .default(null),
+};
+
+export const stockLinePayloadSchema = z.strictObject({
+  ...stockLineShape,
+  unit: typedUnitSchema,
 });
 
 export const stockLineSchema = z.object({
   ...balanceLineShape,
-  ...stockLinePayloadSchema.shape,
+  ...stockLineShape,
   // The remaining fields are stored at close, and are null before it.
   opening: computedQuantitySchema.nullable(),
   received: computedQuantitySchema.nullable(),
@@ -47,18 +53,23 @@ export const stockLineSchema = z.object({
 });
 export type StockLine = z.infer<typeof stockLineSchema>;
 
-export const stockReceiptPayloadSchema = z.strictObject({
+const stockReceiptShape = {
   stationId: idSchema,
   productId: idSchema,
   quantity: quantitySchema,
   date: dateSchema,
   note: noteSchema,
   deliveryNoteQuantity: positiveQuantitySchema.nullable().default(null),
+};
+
+export const stockReceiptPayloadSchema = z.strictObject({
+  ...stockReceiptShape,
+  unit: typedUnitSchema,
 });
 
 export const stockReceiptSchema = z.object({
   ...recordMetadataShape,
-  ...stockReceiptPayloadSchema.shape,
+  ...stockReceiptShape,
 });
 export type StockReceipt = z.infer<typeof stockReceiptSchema>;
 

@@ -95,6 +95,7 @@ function carryClosingValues(
       records.updateFields('product', productId, {
         currentStock: closingQuantity,
         stockDate: businessDate,
+        unitLocked: true,
       });
     }
   }

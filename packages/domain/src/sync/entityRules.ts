@@ -32,6 +32,8 @@ export interface EntityRules<E extends MergedEntity> {
   isShared?: (record: RecordByEntity[E], context: OpContext) => boolean;
   /** Returns true when the record holds a figure in the station's currency. */
   locksCurrency?: (record: RecordByEntity[E]) => boolean;
+  /** Returns the id of the product in whose unit the record holds a quantity, if it holds one. */
+  getMeasuredProductId?: (record: RecordByEntity[E]) => string | null;
   /** Returns the balance whose close locks the record. The default follows balanceId. */
   findBalance?: (
     record: RecordByEntity[E],

@@ -5,6 +5,7 @@ import {
   type PayloadByEntity,
   type RecordByEntity,
 } from '../records/entities';
+import type { Product } from '../records/product';
 import { resolveConflict } from './conflicts';
 import { restoreDeletedShift } from './deletedShifts';
 import {
@@ -113,6 +114,28 @@ function checkCurrency(
   }
 }
 
+function findMeasuredProduct<E extends MergedEntity>(
+  rules: EntityRules<E>,
+  { record, payload }: ValidatedChange<E>,
+  context: OpContext,
+): Product | undefined {
+  const productId = payload && rules.getMeasuredProductId?.(record);
+  return productId ? requireRecord(context, 'product', productId) : undefined;
+}
+
+function checkUnit(
+  payload: PayloadByEntity[MergedEntity] | null,
+  product: Product | undefined,
+): void {
+  const unit = payload && 'unit' in payload ? payload.unit : undefined;
+  if (product && unit !== undefined && unit !== product.unit) {
+    throw new OpRejection(
+      'unit_mismatch',
+      `payload.unit differs from the unit of product ${product.id}`,
+    );
+  }
+}
+
 function findParentBalance(
   record: RecordByEntity[MergedEntity],
   { records }: OpContext,
@@ -159,6 +182,10 @@ function storeChange<E extends MergedEntity>(
       currencyLocked: true,
     });
   }
+  const product = findMeasuredProduct(rules, change, context);
+  if (product && !product.unitLocked) {
+    context.records.updateFields('product', product.id, { unitLocked: true });
+  }
   rules.applySideEffects?.(change, context);
 }
 
@@ -172,6 +199,7 @@ export function createRecordHandler<E extends MergedEntity>(
     checkAccess(rules, change, context);
     rules.checkChange?.(change, context);
     checkCurrency(rules.entity, payload, getStationId(record), context);
+    checkUnit(payload, findMeasuredProduct(rules, change, context));
     checkBalancesOpen(rules, change, context);
 
     const balance = findParentBalance(record, context);

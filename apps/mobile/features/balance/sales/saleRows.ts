@@ -207,6 +207,7 @@ export function buildSaleEdits(
             balanceId: detail.balanceId,
             productId: row.product.id,
             quantity,
+            unit: row.product.unit,
             unitPrice,
             paymentMethod,
             customerId,

@@ -201,6 +201,7 @@ export function buildStockStepEdits(
       payload: {
         balanceId,
         productId: row.product.id,
+        unit: row.product.unit,
         closingCounted: figures.closingCounted,
         dips: hasDips ? dips.flatMap(({ dip }) => (dip ? [dip] : [])) : null,
       },

@@ -55,6 +55,7 @@ export function NozzleSheet({
         op: 'upsert',
         payload: {
           ...schema.parse(value),
+          unit: products.find(({ id }) => id === value.productId)?.unit,
           stationId: station.id,
           archived: false,
         },

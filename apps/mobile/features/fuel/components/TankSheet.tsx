@@ -76,6 +76,7 @@ export function TankSheet({
         op: 'upsert',
         payload: {
           ...schema.parse(value),
+          unit: products.find(({ id }) => id === value.productId)?.unit,
           stationId: station.id,
           archived: false,
         },

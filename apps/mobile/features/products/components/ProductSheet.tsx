@@ -169,10 +169,23 @@ export function ProductSheet({
         </form.AppField>
         <form.AppField name="unit">
           {(field) => (
-            <field.TextField label={t('form.unit')} autoCapitalize="none" />
+            <field.TextField
+              label={t('form.unit')}
+              autoCapitalize="none"
+              // Stays enabled if the lock syncs after another unit was typed, so the user can revert it.
+              disabled={product?.unitLocked && unit === product.unit}
+            />
           )}
         </form.AppField>
       </Grid>
+      {product?.unitLocked && (
+        <Banner
+          tone="secondary"
+          icon="lock-outline"
+          title={t('form.unitLockedTitle')}
+          message={t('form.unitLockedMessage', { unit: product.unit })}
+        />
+      )}
       <form.AppField name="unitPrice">
         {(field) => (
           <field.NumberField

@@ -98,7 +98,7 @@ export function ReceiptFormSheet({
             productId: lockedReceipt.productId,
             unitCost: values.unitCost,
           })
-        : buildReceiptEdits(station, base, values);
+        : buildReceiptEdits(station, base, values, selectedProduct?.unit);
       if (await saveEdits(edits)) {
         showToast(t(lockedReceipt ? 'cost.saved' : 'receipt.saved'));
         onClose();

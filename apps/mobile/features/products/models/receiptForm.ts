@@ -88,6 +88,7 @@ export function buildReceiptEdits(
   station: Station,
   base: ReceiptEditBase,
   values: ReceiptValues,
+  unit: string | undefined,
 ): RecordEdit[] {
   const { unitCost: _unitCost, ...receiptValues } = values;
   return [
@@ -96,7 +97,7 @@ export function buildReceiptEdits(
       op: 'upsert',
       recordId: base.receiptId,
       baseOpId: base.receipt?.lastOpId ?? null,
-      payload: { stationId: station.id, ...receiptValues },
+      payload: { stationId: station.id, ...receiptValues, unit },
     },
     ...buildReceiptCostEdits(station, base, values),
   ];

@@ -160,3 +160,13 @@ test('a changed opening debt shows its amount and date', () => {
     },
   ]);
 });
+
+test('the unit of a late entry is not a change to its stored line', () => {
+  expect(
+    describeEntryChanges(
+      buildEntry('saleLine', { quantity: '40' }),
+      buildEntry('saleLine', { quantity: '40', unit: 'L' }),
+      createContext(),
+    ),
+  ).toEqual([]);
+});

@@ -145,6 +145,9 @@ export function describeEntryChanges(
   }
   return FIELD_NAMES.filter(
     (fieldName) =>
+      // An optional field, such as a line's unit, can be in only one of the two.
+      fieldName in previousEntry.values &&
+      fieldName in nextEntry.values &&
       !isEqual(previousEntry.values[fieldName], nextEntry.values[fieldName]),
   ).map((fieldName) => {
     const previousText =

@@ -61,10 +61,14 @@ const formatPrice = defineFormatter(
   (price, { formatters, currency }) =>
     currency && formatters.formatUnitPrice(price, currency),
 );
+// A rejected entry can be in a unit that its product no longer has.
 const formatQuantity = defineFormatter(
   computedQuantitySchema,
   (quantity, { formatters, entry }) =>
-    formatters.formatQuantity(quantity, entry.product?.unit),
+    formatters.formatQuantity(
+      quantity,
+      z.string().safeParse(entry.values.unit).data ?? entry.product?.unit,
+    ),
 );
 const formatNumber = defineFormatter(
   computedQuantitySchema,
@@ -120,7 +124,8 @@ export const FIELD_FORMATTERS = {
   initialReading: formatNumber,
   unitPrice: formatPrice,
   unitCost: formatPrice,
-  unit: formatText,
+  unit: (value, context) =>
+    context.entry.entity === 'product' ? formatText(value, context) : null,
   paymentMethod: defineFormatter(paymentMethodSchema, (method, { t }) =>
     t(`common:paymentMethods.${method}`),
   ),

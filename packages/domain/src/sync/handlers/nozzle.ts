@@ -5,18 +5,19 @@ export const handleNozzleOp = createRecordHandler({
   entity: 'nozzle',
   permission: 'manage_products',
   isDeletable: false,
-  buildFields(payload, context, storedRecord) {
+  getMeasuredProductId: (nozzle) => nozzle.productId,
+  buildFields({ unit: _unit, ...fields }, context, storedRecord) {
     requireStationRecord(
       context,
       'product',
-      payload.productId,
-      payload.stationId,
+      fields.productId,
+      fields.stationId,
     );
     return {
-      ...payload,
+      ...fields,
       lastReading: storedRecord?.readingDate
         ? storedRecord.lastReading
-        : payload.initialReading,
+        : fields.initialReading,
       readingDate: storedRecord?.readingDate ?? null,
       usualDailyVolume: storedRecord?.usualDailyVolume ?? null,
     };

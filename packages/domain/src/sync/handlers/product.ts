@@ -1,4 +1,5 @@
 import { requireRecord } from '../opChecks';
+import { OpRejection } from '../opRejection';
 import { createRecordHandler } from '../recordHandler';
 
 export const handleProductOp = createRecordHandler({
@@ -15,5 +16,13 @@ export const handleProductOp = createRecordHandler({
       stockDate: storedRecord?.stockDate ?? null,
       unitLocked: storedRecord?.unitLocked ?? false,
     };
+  },
+  checkChange({ storedRecord, record }) {
+    if (storedRecord?.unitLocked && storedRecord.unit !== record.unit) {
+      throw new OpRejection(
+        'unit_locked',
+        `product ${record.id} has quantities in its stored unit`,
+      );
+    }
   },
 });

@@ -13,7 +13,8 @@ export const handleSaleLineOp = createRecordHandler({
   permission: 'add_entries',
   isDeletable: true,
   locksCurrency: () => true,
-  buildFields({ currency: _currency, ...fields }, context) {
+  getMeasuredProductId: (line) => line.productId,
+  buildFields({ currency: _currency, unit: _unit, ...fields }, context) {
     const amount = calculateLineAmount(fields.quantity, fields.unitPrice);
     assertValidPayload(
       amount <= MAX_AMOUNT,

@@ -15,20 +15,22 @@ export const handleStockLineOp = createRecordHandler({
   isShared: () => true,
   // "Not counted" never beats a concurrent count.
   getMergePriority: (line) => Number(line.closingCounted !== null),
-  buildFields(payload, context, storedRecord) {
+  getMeasuredProductId: (line) =>
+    line.closingCounted === null ? null : line.productId,
+  buildFields({ unit: _unit, ...fields }, context, storedRecord) {
     assertDerivedId(
       context,
-      deriveStockLineId(payload.balanceId, payload.productId),
+      deriveStockLineId(fields.balanceId, fields.productId),
     );
     assertValidPayload(
-      payload.dips === null ||
-        payload.closingCounted ===
-          sumDecimals(payload.dips.map((dip) => dip.volume)),
+      fields.dips === null ||
+        fields.closingCounted ===
+          sumDecimals(fields.dips.map((dip) => dip.volume)),
       'closingCounted differs from the sum of the volumes in dips',
     );
     return {
-      ...payload,
-      ...resolveLineParents(payload, context),
+      ...fields,
+      ...resolveLineParents(fields, context),
       opening: storedRecord?.opening ?? null,
       received: storedRecord?.received ?? null,
       sold: storedRecord?.sold ?? null,

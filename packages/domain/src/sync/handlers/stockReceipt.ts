@@ -7,14 +7,15 @@ export const handleStockReceiptOp = createRecordHandler({
   permission: 'add_entries',
   isDeletable: true,
   findBalance: (receipt, { records }) => findReceiptBalance(records, receipt),
-  buildFields(payload, context) {
-    assertDateNotInFuture(context, payload.stationId, payload.date);
+  getMeasuredProductId: (receipt) => receipt.productId,
+  buildFields({ unit: _unit, ...fields }, context) {
+    assertDateNotInFuture(context, fields.stationId, fields.date);
     requireStationRecord(
       context,
       'product',
-      payload.productId,
-      payload.stationId,
+      fields.productId,
+      fields.stationId,
     );
-    return payload;
+    return fields;
   },
 });

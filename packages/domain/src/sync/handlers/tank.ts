@@ -6,8 +6,9 @@ export const handleTankOp = createRecordHandler({
   entity: 'tank',
   permission: 'manage_products',
   isDeletable: false,
-  buildFields(payload, context, storedRecord) {
-    const rowIndex = findNonMonotonicRowIndex(payload.calibrationTable);
+  getMeasuredProductId: (tank) => tank.productId,
+  buildFields({ unit: _unit, ...fields }, context, storedRecord) {
+    const rowIndex = findNonMonotonicRowIndex(fields.calibrationTable);
     assertValidPayload(
       rowIndex === -1,
       `calibrationTable[${rowIndex}] is not above the previous row`,
@@ -15,11 +16,11 @@ export const handleTankOp = createRecordHandler({
     requireStationRecord(
       context,
       'product',
-      payload.productId,
-      payload.stationId,
+      fields.productId,
+      fields.stationId,
     );
     return {
-      ...payload,
+      ...fields,
       lastDipVolume: storedRecord?.lastDipVolume ?? null,
       dipDate: storedRecord?.dipDate ?? null,
     };
