@@ -7,6 +7,8 @@ const draftEntrySchema = z.object({
   /** The lastOpId of the row's record at the first keystroke. */
   baseOpId: z.string().nullable(),
   values: z.record(z.string(), z.string()),
+  /** The row's liveValues at the latest keystroke. */
+  liveValues: z.record(z.string(), z.string()).optional(),
 });
 export type DraftEntry = z.infer<typeof draftEntrySchema>;
 
@@ -32,13 +34,22 @@ export interface DraftRow<Values extends RowValues = RowValues> {
   keepsBlankEntry?: boolean;
   /** Defaults that change with time, and that the first edit therefore copies. */
   pinnedValues?: RowValues;
+  /** Stored values that another screen can set. Each follows the record until it is edited. */
+  liveValues?: RowValues;
 }
 
 export function getRowValues<Values extends RowValues>(
   row: DraftRow<Values>,
   entry: DraftEntry | undefined,
 ): Values {
-  return { ...row.defaultValues, ...entry?.values };
+  const uneditedValues = Object.entries(row.liveValues ?? {}).filter(
+    ([name]) => entry?.values[name] === entry?.liveValues?.[name],
+  );
+  return {
+    ...row.defaultValues,
+    ...entry?.values,
+    ...Object.fromEntries(uneditedValues),
+  };
 }
 
 export function removeEntry(
@@ -54,14 +65,17 @@ export function updateEntry(
   row: DraftRow,
   changes: RowValues,
 ): DraftEntries {
-  // A stored row is copied whole, so a sync cannot change one of its fields during the edit.
-  const { baseOpId, values } = entries[row.id] ?? {
-    baseOpId: row.record?.lastOpId ?? null,
-    values: row.record ? row.defaultValues : {},
-  };
+  const previousEntry = entries[row.id];
+  // A stored row is copied whole, so a sync changes only its liveValues during the edit.
+  const values = row.record
+    ? getRowValues(row, previousEntry)
+    : previousEntry?.values;
   const entry = {
-    baseOpId,
+    baseOpId: previousEntry
+      ? previousEntry.baseOpId
+      : (row.record?.lastOpId ?? null),
     values: { ...row.pinnedValues, ...values, ...changes },
+    liveValues: row.liveValues,
   };
   const isUnchanged = shallow(getRowValues(row, entry), row.defaultValues);
   return isUnchanged && !row.keepsBlankEntry

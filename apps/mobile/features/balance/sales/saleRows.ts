@@ -108,6 +108,10 @@ export function buildSaleGroups(
     );
     const hasSeveralPrices =
       getDayPrices(product, changes, detail.businessDate).changes.length > 0;
+    const creditValues = {
+      customerId: line?.customerId ?? '',
+      reference: line?.reference ?? '',
+    };
     return {
       id,
       product,
@@ -116,12 +120,12 @@ export function buildSaleGroups(
         isShiftReadOnly || (line !== undefined && !canEditEntry(member, line)),
       keepsBlankEntry: !line,
       pinnedValues: hasSeveralPrices ? { unitPrice } : undefined,
+      liveValues: line?.paymentMethod === 'credit' ? creditValues : undefined,
       defaultValues: {
         quantity: formatters.formatDecimalInput(line?.quantity),
         unitPrice,
         paymentMethod: line?.paymentMethod ?? 'cash',
-        customerId: line?.customerId ?? '',
-        reference: line?.reference ?? '',
+        ...creditValues,
       },
     };
   }
