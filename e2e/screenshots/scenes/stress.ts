@@ -103,6 +103,10 @@ export const stressGroup: SceneGroup = {
     fuel: buildScene('/fuel'),
     customers: buildScene('/customers'),
     'customers-detail': buildScene(() => `/customers/${records.customerId}`),
+    'customers-statement': buildScene(
+      () => `/customers/${records.customerId}`,
+      'customers:statement.title',
+    ),
     'customers-unassigned': buildScene(
       () => `/customers/unassigned/${records.stationId}`,
     ),

@@ -96,6 +96,7 @@ export class StressRecords {
           name: buildLongName('Transports'),
           note: buildLongName('Camions'),
           creditLimit: 1_000_000_000,
+          openingDebt: { amount: 1_234_567_890, date: this.today },
           archived: false,
         },
         this.customerId,
