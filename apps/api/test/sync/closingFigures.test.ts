@@ -13,6 +13,7 @@ import { buildEntitySamples } from './entitySamples';
 import {
   buildClosedDay,
   buildCount,
+  buildCustomer,
   buildExpense,
   buildNozzle,
   buildReading,
@@ -32,7 +33,8 @@ beforeEach(async () => {
   fixture = await createSyncFixture(server);
 });
 
-const { customer, priceChange, tank } = buildEntitySamples(createId());
+const { priceChange, tank } = buildEntitySamples(createId());
+const customer = buildCustomer();
 const lineFields = { balanceId: getBalanceId(TODAY), currency: 'MAD' };
 
 async function closeToday(...entries: RecordEdit[]) {
