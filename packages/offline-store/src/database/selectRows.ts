@@ -20,7 +20,8 @@ export async function selectRows<Table extends SQLiteTable>(
   table: Table,
   { where, orderBy, limit }: RowSelection = {},
 ): Promise<Table['$inferSelect'][]> {
-  const { tableName, columnNames, fields } = getTableLayout(table);
+  const { tableName, fields } = getTableLayout(table);
+  const columnNames = fields.map(({ name }) => name).join();
   const query = sql.raw(`select ${columnNames} from ${tableName}`);
   if (where) {
     query.append(sql` where ${where}`);

@@ -2,12 +2,17 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+export interface Field {
+  key: string;
+  /** The quoted name of column. */
+  name: string;
+  column: SQLiteColumn;
+}
+
 export interface TableLayout {
-  /** Quoted, like columnNames. */
+  /** Quoted. */
   tableName: string;
-  /** In the order of fields, separated by commas. */
-  columnNames: string;
-  fields: { key: string; column: SQLiteColumn }[];
+  fields: Field[];
 }
 
 const layoutsByTable = new Map<SQLiteTable, TableLayout>();
@@ -17,13 +22,13 @@ export function quoteColumnName(key: string): string {
 }
 
 function buildTableLayout(table: SQLiteTable): TableLayout {
-  const fields = Object.entries(getTableColumns(table)).map(
-    ([key, column]) => ({ key, column }),
-  );
   return {
     tableName: `"${getTableName(table)}"`,
-    columnNames: fields.map(({ key }) => quoteColumnName(key)).join(),
-    fields,
+    fields: Object.entries(getTableColumns(table)).map(([key, column]) => ({
+      key,
+      name: quoteColumnName(key),
+      column,
+    })),
   };
 }
 
