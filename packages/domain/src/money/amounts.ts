@@ -5,7 +5,7 @@ import { normalizeDecimal } from './decimals';
 
 /** Returns quantity × unitPrice in minor units, rounded once, half up. */
 export function calculateLineAmount(
-  quantity: string,
+  quantity: string | Big,
   unitPrice: string,
 ): number {
   return Number(

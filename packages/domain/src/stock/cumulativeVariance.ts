@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import { PERCENTAGE_DECIMALS } from '../limits';
 import { calculateLineAmount } from '../money/amounts';
-import { normalizeDecimal, sumDecimals } from '../money/decimals';
+import { normalizeDecimal, sumToBig } from '../money/decimals';
 
 /** Its divisions stop at PERCENTAGE_DECIMALS instead of computing 20 decimals. */
 const Percentage = Big();
@@ -28,16 +28,16 @@ export function calculateCumulativeVariance(
   unitPrice: string,
   tolerancePct: string,
 ): CumulativeVariance {
-  const sold = sumDecimals(lines.map((line) => line.sold));
-  const variance = sumDecimals(lines.map((line) => line.variance));
-  const scaledVariance = Big(variance).times(100);
+  const sold = sumToBig(lines.map((line) => line.sold));
+  const variance = sumToBig(lines.map((line) => line.variance));
+  const scaledVariance = variance.times(100);
   return {
-    sold,
-    variance,
-    variancePct: Big(sold).gt(0)
+    sold: normalizeDecimal(sold),
+    variance: normalizeDecimal(variance),
+    variancePct: sold.gt(0)
       ? normalizeDecimal(Percentage(scaledVariance).div(sold))
       : null,
     varianceValue: calculateLineAmount(variance, unitPrice),
-    isFlagged: scaledVariance.abs().gt(Big(sold).abs().times(tolerancePct)),
+    isFlagged: scaledVariance.abs().gt(sold.abs().times(tolerancePct)),
   };
 }

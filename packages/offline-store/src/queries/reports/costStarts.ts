@@ -47,7 +47,7 @@ export function isCostedProduct({ db }: QueryContext): SQL {
   );
 }
 
-/** Precedes date and every open balance, whose live figures replace the stored ones. */
+/** Returns the earlier of date and the station's first open balance, which has no stored figures. */
 export function getFirstLiveDate({ db }: QueryContext, date: string): SQL {
   const firstOpenDate = db
     .select({ date: min(balances.businessDate) })

@@ -5,19 +5,23 @@ import {
   type Product,
 } from '@forecount/domain';
 
-import { and, between, eq, isNull } from 'drizzle-orm';
+import { and, between, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import { isInList, sumQuantity } from '../../database/columns';
-import { products, stockLines } from '../../database/schema';
+import { balances, products, stockLines } from '../../database/schema';
 import { listPricedProducts } from '../listPricedProducts';
 import type { QueryContext } from '../queryContext';
 import { listOpenBalanceDetails } from './listOpenBalanceDetails';
-import { isOutsideOpenBalances, type ReportFilter } from './reportFilter';
+import { isOpenInPeriod, type ReportFilter } from './reportFilter';
 
 export interface ProductVariance extends CumulativeVariance {
   product: Product;
 }
 
+/**
+ * Sums all stored lines of the period, and those of its open balances with a
+ * minus sign. That is faster than testing the balance of each line.
+ */
 function sumClosedStockLines(
   { db }: QueryContext,
   filter: ReportFilter,
@@ -25,7 +29,7 @@ function sumClosedStockLines(
 ): Promise<{ productId: string; sold: string; variance: string }[]> {
   // A cross join fixes the loop order, so the lines arrive grouped and need no sort.
   // Every stockLines column used here is in the index stock_lines_product_date.
-  return db
+  const allLines = db
     .select({
       productId: products.id,
       sold: sumQuantity(stockLines.sold),
@@ -39,13 +43,28 @@ function sumClosedStockLines(
         eq(stockLines.productId, products.id),
         between(stockLines.date, filter.fromDate, filter.toDate),
         isNull(stockLines.deletedAt),
-        isOutsideOpenBalances(
-          { stationId: products.stationId, date: stockLines.date },
-          filter,
-        ),
       ),
     )
     .groupBy(products.id);
+  const openLines = db
+    .select({
+      productId: stockLines.productId,
+      sold: sumQuantity(sql`-${stockLines.sold}`),
+      variance: sumQuantity(sql`-${stockLines.variance}`),
+    })
+    .from(balances)
+    .crossJoin(stockLines)
+    .where(
+      and(
+        isOpenInPeriod(filter),
+        eq(stockLines.stationId, balances.stationId),
+        eq(stockLines.date, balances.businessDate),
+        isNotNull(stockLines.sold),
+        isNull(stockLines.deletedAt),
+      ),
+    )
+    .groupBy(stockLines.productId);
+  return allLines.unionAll(openLines);
 }
 
 /**
