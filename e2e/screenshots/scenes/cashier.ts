@@ -20,16 +20,16 @@ import type { Scene, SceneGroup } from '../support/scene';
 
 const currency = 'MAD';
 
-let salesRoute: string;
+let balanceRoute: string;
 
 function buildSalesScene(...labels: Label[]): Scene {
   return async (app) => {
-    await app.openRoute(salesRoute);
+    await app.openRoute(`${balanceRoute}/sales`);
     await app.pressControls('balance:shifts.name', ...labels);
   };
 }
 
-/** Shift 1 reads the meters, and shift 2 takes the card payments. */
+/** Shift 1 reads the meters, and shifts 2 and 3 take card payments. Only shift 2 has chosen shift 1. */
 export const cashierGroup: SceneGroup = {
   name: 'cashier',
   async setUp(app) {
@@ -59,7 +59,11 @@ export const cashierGroup: SceneGroup = {
       cashCounted: null,
     };
     const attendantShift = buildUpsert('shift', shift);
-    const cashierShift = buildUpsert('shift', shift);
+    const cashierShift = buildUpsert('shift', {
+      ...shift,
+      meterShiftId: attendantShift.recordId,
+    });
+    const unmatchedShift = buildUpsert('shift', shift);
     const readingKey = {
       balanceId,
       nozzleId: nozzle.recordId,
@@ -67,16 +71,13 @@ export const cashierGroup: SceneGroup = {
       priceChangeId: null,
       shiftId: attendantShift.recordId,
     };
-    const paymentKey = {
-      balanceId,
-      paymentMethod: 'card' as const,
-      shiftId: cashierShift.recordId,
-    };
     await owner.saveEdits([
       buildStation({ timezone, enabledFeatures: ['shifts'] }, stationId),
       product,
       nozzle,
-      buildBalanceEdit(stationId, today),
+      ...[1, 2, 3].map((savedStep) =>
+        buildBalanceEdit(stationId, today, { savedStep }),
+      ),
       attendantShift,
       buildUpsert(
         'meterReading',
@@ -84,23 +85,36 @@ export const cashierGroup: SceneGroup = {
         deriveMeterReadingId(readingKey),
       ),
     ]);
-    await owner.saveEdits([
-      cashierShift,
-      buildUpsert(
-        'fuelPayment',
-        { ...paymentKey, currency, amount: 300_000 },
-        deriveFuelPaymentId(paymentKey),
-      ),
-    ]);
-    salesRoute = `/balance/${stationId}/${today}/sales`;
+    for (const cardShift of [cashierShift, unmatchedShift]) {
+      const paymentKey = {
+        balanceId,
+        paymentMethod: 'card' as const,
+        shiftId: cardShift.recordId,
+      };
+      await owner.saveEdits([
+        cardShift,
+        buildUpsert(
+          'fuelPayment',
+          { ...paymentKey, currency, amount: 300_000 },
+          deriveFuelPaymentId(paymentKey),
+        ),
+      ]);
+    }
+    balanceRoute = `/balance/${stationId}/${today}`;
     await signInAsUniqueUser(app.page, owner.subject);
     await app.waitForFirstSync();
   },
   scenes: {
     'attendant-sales': buildSalesScene(/^(Shift|Quart)\s1/),
+    'cashier-sales': buildSalesScene(/^(Shift|Quart)\s2/),
+    'cashier-choice': buildSalesScene(
+      /^(Shift|Quart)\s3/,
+      'balance:fuelPayments.meterShift.label',
+    ),
     'cashier-handover': buildSalesScene(
-      /^(Shift|Quart)\s2/,
+      /^(Shift|Quart)\s3/,
       'balance:shifts.handOver',
     ),
+    'cashier-review': (app) => app.openRoute(`${balanceRoute}/review`),
   },
 };

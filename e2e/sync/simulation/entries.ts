@@ -206,12 +206,20 @@ export const entryBuilders: Record<
       type === 'opening_float' ? deriveOpeningFloatId(balanceId) : id,
     );
   },
-  shift: ({ id, balanceId, userId }) =>
-    buildUpsert(
+  async shift({ id, balanceId, userId, pickOptionalId }) {
+    const meterShiftId = await pickOptionalId('shift');
+    return buildUpsert(
       'shift',
-      { balanceId, userId, cashCounted: null, currency: CURRENCY },
+      {
+        balanceId,
+        userId,
+        meterShiftId,
+        cashCounted: null,
+        currency: CURRENCY,
+      },
       id,
-    ),
+    );
+  },
   async customerPayment({ id, choices, balanceId, amount, pickId }) {
     const customerId = await pickId('customer');
     const paymentMethod = choices.pickBoolean() ? 'cash' : 'cheque';

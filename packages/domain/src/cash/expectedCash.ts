@@ -1,6 +1,7 @@
 import { calculateTotal } from '../money/amounts';
 import type { CashBreakdown } from '../records/balance';
 import type { CashMovementType } from '../records/cash';
+import type { MeterBoundary } from '../records/meterBoundaries';
 import type { PaymentMethod } from '../records/paymentMethods';
 import { listDeductedPayments, type MeteredDay } from './meterShift';
 
@@ -12,7 +13,7 @@ interface CashEntry {
 /** The entries of one day that move cash. */
 export interface CashEntries extends MeteredDay {
   saleLines: readonly (CashEntry & { paymentMethod: PaymentMethod })[];
-  meterSegments: readonly CashEntry[];
+  meterSegments: readonly (CashEntry & { boundary: MeterBoundary })[];
   fuelPayments: readonly CashEntry[];
   customerPayments: readonly (CashEntry & { paymentMethod: PaymentMethod })[];
   cashMovements: readonly (CashEntry & { type: CashMovementType })[];

@@ -3,12 +3,7 @@ import { expect, it } from 'vitest';
 import { calculateHandedInCash } from './handedInCash';
 
 function buildShift(id: string, cashCounted: number | null) {
-  return {
-    id,
-    cashCounted,
-    openedAt: '2027-01-04T06:00:00.000Z',
-    handedOverAt: cashCounted === null ? null : '2027-01-04T14:00:00.000Z',
-  };
+  return { id, cashCounted, meterShiftId: null };
 }
 
 function calculateFor(
@@ -48,7 +43,7 @@ it('reports cash that came in outside any shift without adding it', () => {
 
 it('deducts a cashier’s card total from the fuel that was read outside any shift', () => {
   const cash = calculateFor({
-    meterSegments: [{ amount: 8000, shiftId: null }],
+    meterSegments: [{ amount: 8000, shiftId: null, boundary: 'day_end' }],
     fuelPayments: [{ amount: 3000, shiftId: 'first' }],
   });
 

@@ -16,10 +16,7 @@ export interface HandedInCash {
 /** Returns null unless the day has shifts and all of them are handed over. */
 export function calculateHandedInCash(
   day: Omit<CashEntries, 'shifts'> & {
-    shifts: readonly Pick<
-      Shift,
-      'id' | 'openedAt' | 'handedOverAt' | 'cashCounted'
-    >[];
+    shifts: readonly Pick<Shift, 'id' | 'meterShiftId' | 'cashCounted'>[];
   },
 ): HandedInCash | null {
   const counts = day.shifts.flatMap(({ cashCounted }) =>

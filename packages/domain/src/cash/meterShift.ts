@@ -1,87 +1,61 @@
 import type { Shift } from '../records/cash';
-import { sortShifts } from './shifts';
-
-/** The end of a shift that is still open. */
-const OPEN_END_MS = Number.MAX_SAFE_INTEGER;
-
-interface ShiftEntry {
-  shiftId: string | null;
-}
-
-type ShiftTimes = Pick<Shift, 'id' | 'openedAt' | 'handedOverAt'>;
+import type { MeterReading } from '../records/fuel';
 
 export interface MeteredDay {
-  shifts: readonly ShiftTimes[];
-  meterSegments: readonly ShiftEntry[];
+  shifts: readonly Pick<Shift, 'id' | 'meterShiftId'>[];
+  meterSegments: readonly Pick<MeterReading, 'shiftId' | 'boundary'>[];
 }
 
-interface Period extends ShiftEntry {
-  startMs: number;
-  endMs: number;
-}
-
-function getShiftPeriod({ id, openedAt, handedOverAt }: ShiftTimes): Period {
-  return {
-    shiftId: id,
-    startMs: Date.parse(openedAt),
-    endMs: handedOverAt === null ? OPEN_END_MS : Date.parse(handedOverAt),
-  };
+/** A price change reading covers only a part of its shift. */
+export function isClosingReading({
+  boundary,
+}: Pick<MeterReading, 'boundary'>): boolean {
+  return boundary !== 'price_change';
 }
 
 export function hasMeterReadings(
-  day: Pick<MeteredDay, 'meterSegments'>,
+  day: MeteredDay,
   shiftId: string | null,
 ): boolean {
-  return day.meterSegments.some((segment) => segment.shiftId === shiftId);
-}
-
-/** Readings outside any shift cover the time after the last shift with readings. */
-function listMeteredPeriods(day: MeteredDay): Period[] {
-  const periods = sortShifts(day.shifts)
-    .filter(({ id }) => hasMeterReadings(day, id))
-    .map(getShiftPeriod);
-  const startMs = Math.max(0, ...periods.map(({ endMs }) => endMs));
-  return hasMeterReadings(day, null)
-    ? [...periods, { shiftId: null, startMs, endMs: OPEN_END_MS }]
-    : periods;
-}
-
-/** A negative result is the gap between the periods. */
-function calculateOverlapMs(first: Period, second: Period): number {
-  return (
-    Math.min(first.endMs, second.endMs) -
-    Math.max(first.startMs, second.startMs)
+  return day.meterSegments.some(
+    (segment) => segment.shiftId === shiftId && isClosingReading(segment),
   );
 }
 
 /**
- * Returns the shift whose metered sales the fuel payments of shiftId pay for, or
- * null for no shift. A shift without readings, such as a cashier's, pays for the
- * shift with readings that it overlaps longest, else for the nearest in time.
+ * Returns the meterShiftId of shiftId. Returns null when shiftId has readings,
+ * or when the chosen shift is not in day or has no readings.
+ */
+export function findChosenShiftId(
+  day: MeteredDay,
+  shiftId: string | null,
+): string | null {
+  const shift = day.shifts.find(({ id }) => id === shiftId);
+  const chosenShift = day.shifts.find(({ id }) => id === shift?.meterShiftId);
+  return chosenShift &&
+    hasMeterReadings(day, chosenShift.id) &&
+    !hasMeterReadings(day, shiftId)
+    ? chosenShift.id
+    : null;
+}
+
+/**
+ * Returns the shift from whose metered sales the fuel payments of shiftId are
+ * deducted, or null when they count outside any shift.
  */
 export function findMeterShiftId(
   day: MeteredDay,
   shiftId: string | null,
 ): string | null {
-  const shift = day.shifts.find(({ id }) => id === shiftId);
-  if (!shift || hasMeterReadings(day, shiftId)) {
-    return shiftId;
-  }
-  const period = getShiftPeriod(shift);
-  // An open shift that follows a metered one can still get readings of its own.
-  const candidates = listMeteredPeriods(day).filter(
-    ({ startMs, endMs }) =>
-      shift.handedOverAt !== null || period.startMs <= (startMs + endMs) / 2,
-  );
-  const [meteredPeriod] = candidates.sort(
-    (first, second) =>
-      calculateOverlapMs(period, second) - calculateOverlapMs(period, first),
-  );
-  return meteredPeriod?.shiftId ?? null;
+  return hasMeterReadings(day, shiftId)
+    ? shiftId
+    : findChosenShiftId(day, shiftId);
 }
 
 /** Lists the fuel payments that are deducted from the metered sales of shiftId. */
-export function listDeductedPayments<Payment extends ShiftEntry>(
+export function listDeductedPayments<
+  Payment extends { shiftId: string | null },
+>(
   day: MeteredDay & { fuelPayments: readonly Payment[] },
   shiftId: string | null,
 ): Payment[] {

@@ -58,12 +58,16 @@ const shiftShape = {
 
 export const shiftPayloadSchema = z.strictObject({
   ...shiftShape,
+  /** When absent, the stored value stays. */
+  meterShiftId: idSchema.nullable().optional(),
   currency: currencySchema,
 });
 
 export const shiftSchema = z.object({
   ...balanceLineShape,
   ...shiftShape,
+  /** The shift chosen for this shift's fuel payments. Figures read it through findChosenShiftId. */
+  meterShiftId: idSchema.nullable(),
   openedAt: instantSchema,
   handedOverAt: instantSchema.nullable(),
 });

@@ -112,7 +112,10 @@ export async function loadEntryResolver(
     'customer',
     listIds(sources, 'customerId'),
   );
-  const shifts = await loadByIds(context, 'shift', listIds(sources, 'shiftId'));
+  const shifts = await loadByIds(context, 'shift', [
+    ...listIds(sources, 'shiftId'),
+    ...listIds(sources, 'meterShiftId'),
+  ]);
   const namesById = new Map(
     [...products, ...nozzles, ...customers].map(({ id, name }) => [id, name]),
   );

@@ -26,6 +26,7 @@ import {
 import { useStepLayout } from '../hooks/useStepLayout';
 import { useWizard } from '../hooks/useWizard';
 import { calculateFuelTotals, type SalesModel } from '../sales/salesModel';
+import { MeterShiftSelect } from '../shifts/MeterShiftSelect';
 import {
   createCustomerRowId,
   parsePaymentRow,
@@ -173,6 +174,7 @@ function CashRemainder({ model }: { model: SalesModel }): ReactNode {
   const showsErrors = useShowsErrors();
   const {
     meteredAmount,
+    paidAmount,
     otherShiftAmount,
     cashAmount,
     hasReadings,
@@ -181,9 +183,12 @@ function CashRemainder({ model }: { model: SalesModel }): ReactNode {
 
   if (!hasReadings) {
     return (
-      <Text variant="small" tone="secondary">
-        {t('fuelPayments.awaitingReadings')}
-      </Text>
+      <>
+        <Text variant="small" tone="secondary">
+          {t('fuelPayments.awaitingReadings')}
+        </Text>
+        {paidAmount > 0 && <MeterShiftSelect />}
+      </>
     );
   }
   return (

@@ -1,4 +1,8 @@
-import { isVolumeUnusual, sumDecimals } from '@forecount/domain';
+import {
+  isClosingReading,
+  isVolumeUnusual,
+  sumDecimals,
+} from '@forecount/domain';
 
 import type { DraftEntries } from '../draft/draftEntries';
 import type { InputContext } from '../models/inputContext';
@@ -7,7 +11,7 @@ import { parseReadings, type ParsedReading } from './parseReadings';
 
 function hasClosingReading(readings: readonly ParsedReading[]): boolean {
   return readings.some(
-    ({ row, fields }) => row.boundary !== 'price_change' && fields !== null,
+    ({ row, fields }) => isClosingReading(row) && fields !== null,
   );
 }
 

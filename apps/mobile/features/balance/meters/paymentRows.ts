@@ -111,7 +111,10 @@ export function listOtherShiftPayments({
   detail,
   shiftId,
 }: Wizard): FuelPayment[] {
-  const meterSegments = [...detail.meterSegments, { shiftId }];
+  const meterSegments = [
+    ...detail.meterSegments,
+    { shiftId, boundary: 'shift_end' } as const,
+  ];
   return listDeductedPayments({ ...detail, meterSegments }, shiftId).filter(
     (payment) => payment.shiftId !== shiftId,
   );

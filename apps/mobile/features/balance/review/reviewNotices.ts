@@ -1,6 +1,7 @@
 import { parseReadings } from '../meters/parseReadings';
 import {
   calculateTotal,
+  findChosenShiftId,
   findMeterShiftId,
   hasMeterReadings,
   listDeductedPayments,
@@ -83,35 +84,77 @@ function listInvalidFuelNotices(
       message: t(`notices.${cause}.message`),
       isBlocking: true,
       stepName: 'sales',
-      shiftId: segments.length > 0 ? shiftId : payments[0]?.shiftId,
+      shiftId,
     },
   ];
 }
 
-/** Only the shift's own payments can block it, because a clerk cannot correct those of another shift. */
-function listHandoverFuelNotices(
-  wizard: Wizard,
+function listShiftPayments(
+  detail: BalanceDetail,
+  shiftId: string,
+): FuelPayment[] {
+  return detail.fuelPayments.filter((payment) => payment.shiftId === shiftId);
+}
+
+/** Returns the shift's fuel payments that no shift's readings account for. */
+function calculateUnmatchedAmount(
+  detail: BalanceDetail,
+  shiftId: string,
+): number {
+  return findMeterShiftId(detail, shiftId) === null
+    ? calculateTotal(listShiftPayments(detail, shiftId))
+    : 0;
+}
+
+function listPaymentsWithoutReadingsNotices(
+  { detail, inputContext: { t, formatters, currency } }: Wizard,
   shiftId: string,
 ): ReviewNotice[] {
-  const { detail, inputContext } = wizard;
-  const { t, formatters, currency } = inputContext;
-  const payments = detail.fuelPayments.filter(
-    (payment) => payment.shiftId === shiftId,
-  );
-  if (payments.length === 0 || hasMeterReadings(detail, shiftId)) {
-    return listInvalidFuelNotices(wizard, shiftId, payments);
+  const amount = calculateUnmatchedAmount(detail, shiftId);
+  if (amount === 0) {
+    return [];
   }
   return [
     {
       title: t('notices.paymentsWithoutReadings.title'),
       message: t('notices.paymentsWithoutReadings.message', {
-        amount: formatters.formatCurrency(calculateTotal(payments), currency),
+        amount: formatters.formatCurrency(amount, currency),
       }),
       isBlocking: false,
       stepName: 'sales',
       shiftId,
     },
   ];
+}
+
+/** Unmatched payments block the close, unless the readings outside any shift cover them. */
+function listMeterShiftNotices({
+  detail,
+  inputContext: { t, formatters, currency },
+}: Wizard): ReviewNotice[] {
+  const isBlocking =
+    calculateTotal(listDeductedPayments(detail, null)) >
+    calculateTotal(
+      detail.meterSegments.filter(({ shiftId }) => shiftId === null),
+    );
+  return detail.shifts.flatMap(({ id }, index): ReviewNotice[] => {
+    const amount = calculateUnmatchedAmount(detail, id);
+    if (amount === 0) {
+      return [];
+    }
+    return [
+      {
+        title: t('notices.meterShiftMissing.title', { number: index + 1 }),
+        message: t(
+          `notices.meterShiftMissing.${isBlocking ? 'message' : 'outsideMessage'}`,
+          { amount: formatters.formatCurrency(amount, currency) },
+        ),
+        isBlocking,
+        stepName: 'sales',
+        shiftId: id,
+      },
+    ];
+  });
 }
 
 function listUnreadMeterNotices(
@@ -192,39 +235,40 @@ function listOpenShiftNotices({
     }));
 }
 
-/** Returns the shift that should hold the day's last readings. A cashier's shift stands for the one that it pays for. */
-function findLastMeterShiftId(detail: BalanceDetail): string | null {
-  const shiftId = detail.shifts.at(-1)?.id ?? null;
-  const hasPayments = detail.fuelPayments.some(
-    (payment) => payment.shiftId === shiftId,
-  );
-  return hasPayments ? (findMeterShiftId(detail, shiftId) ?? shiftId) : shiftId;
+/** A shift that pays for another shift's readings is not expected to read the meters. */
+function isReadingExpected(detail: BalanceDetail, shiftId: string): boolean {
+  return findChosenShiftId(detail, shiftId) === null;
 }
 
-/** Lists the first obstacle to closing the day, or the warnings once there is none. */
+/** Returns the first blocking notice, or the warnings when there is none. */
+function selectNotices(notices: ReviewNotice[]): ReviewNotice[] {
+  const blockingNotice = notices.find((notice) => notice.isBlocking);
+  return blockingNotice ? [blockingNotice] : notices;
+}
+
 export function listCloseNotices(
   wizard: Wizard,
   unsavedInput: readonly UnsavedInput[],
 ): ReviewNotice[] {
-  const shiftIds = wizard.detail.shifts.map(({ id }) => id);
-  const [blockingNotice] = [
+  const { detail } = wizard;
+  const shiftIds = detail.shifts.map(({ id }) => id);
+  const lastMeterShiftId =
+    shiftIds.filter((id) => isReadingExpected(detail, id)).at(-1) ?? null;
+  return selectNotices([
     ...listUnsavedInputNotices(wizard, unsavedInput),
     ...listUnsavedStepNotices(wizard),
+    ...listMeterShiftNotices(wizard),
     ...[...shiftIds, null].flatMap((shiftId) =>
       listInvalidFuelNotices(
         wizard,
         shiftId,
-        listDeductedPayments(wizard.detail, shiftId),
+        listDeductedPayments(detail, shiftId),
       ),
     ),
-  ];
-  return blockingNotice
-    ? [blockingNotice]
-    : [
-        ...listOpenShiftNotices(wizard),
-        ...listFuelPriceNotices(wizard),
-        ...listUnreadMeterNotices(wizard, findLastMeterShiftId(wizard.detail)),
-      ];
+    ...listOpenShiftNotices(wizard),
+    ...listFuelPriceNotices(wizard),
+    ...listUnreadMeterNotices(wizard, lastMeterShiftId),
+  ]);
 }
 
 export function listHandoverNotices(
@@ -232,12 +276,20 @@ export function listHandoverNotices(
   shiftId: string,
   unsavedInput: readonly UnsavedInput[],
 ): ReviewNotice[] {
+  const { detail } = wizard;
   const unsavedSales = unsavedInput.filter(
     (input) => input.shiftId === shiftId,
   );
-  return [
+  // Only the shift's own payments can block it, because a clerk cannot correct those of another shift.
+  const payments = hasMeterReadings(detail, shiftId)
+    ? listShiftPayments(detail, shiftId)
+    : [];
+  return selectNotices([
     ...listUnsavedInputNotices(wizard, unsavedSales),
-    ...listHandoverFuelNotices(wizard, shiftId),
-    ...listUnreadMeterNotices(wizard, shiftId),
-  ].slice(0, 1);
+    ...listInvalidFuelNotices(wizard, shiftId, payments),
+    ...listPaymentsWithoutReadingsNotices(wizard, shiftId),
+    ...(isReadingExpected(detail, shiftId)
+      ? listUnreadMeterNotices(wizard, shiftId)
+      : []),
+  ]);
 }

@@ -2,6 +2,7 @@ import { buildDayEdits } from '../models/dayEdits';
 import {
   BALANCE_STEPS,
   calculateTotal,
+  isClosingReading,
   PAYMENT_METHODS,
   type FuelPayment,
   type PaymentMethod,
@@ -40,6 +41,8 @@ export interface SalesModel {
 
 export interface FuelTotals {
   meteredAmount: number;
+  /** The shift's own non-cash payments. */
+  paidAmount: number;
   /** The fuel payments of other shifts that are deducted from this one. */
   otherShiftAmount: number;
   /** The metered amount less the non-cash payments. */
@@ -104,11 +107,12 @@ export function calculateFuelTotals(
   const meteredAmount = calculateTotal(readings);
   const paidAmount = calculateTotal(payments);
   const hasReadings = readings.some(
-    ({ row, fields }) => fields !== null && row.boundary !== 'price_change',
+    ({ row, fields }) => fields !== null && isClosingReading(row),
   );
   const otherShiftAmount = hasReadings ? calculateTotal(otherShiftPayments) : 0;
   return {
     meteredAmount,
+    paidAmount,
     otherShiftAmount,
     cashAmount: meteredAmount - paidAmount - otherShiftAmount,
     hasReadings,

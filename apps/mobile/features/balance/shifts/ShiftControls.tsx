@@ -15,9 +15,7 @@ import { MemberShiftButton } from './MemberShiftButton';
 import { canOpenShift, hasShiftSales, isShiftOpen } from './shiftRules';
 import { useOpenShift } from './useOpenShift';
 import { useShiftCandidates } from './useShiftCandidates';
-import { useShiftLabels } from './useShiftLabels';
-
-const NO_SHIFT = 'none';
+import { NO_SHIFT, useShiftLabels } from './useShiftLabels';
 
 interface ShiftControlsProps {
   shift: Shift | null;
@@ -33,7 +31,7 @@ export function ShiftControls({
 }: ShiftControlsProps): ReactNode {
   const { t } = useTranslation('balance');
   const { detail, member, lock, isShiftReadOnly } = useWizard();
-  const { getShiftName, getShiftPeriod } = useShiftLabels();
+  const { getShiftName, getShiftOption } = useShiftLabels();
   const openShift = useOpenShift();
   const otherMembers = useShiftCandidates();
   const canOpenOwnShift = canOpenShift(detail, member);
@@ -43,11 +41,7 @@ export function ShiftControls({
     hasPermission(member, 'edit_all_entries') ||
     hasShiftSales(detail, null);
   const options = [
-    ...detail.shifts.map((dayShift) => ({
-      value: dayShift.id,
-      label: getShiftName(dayShift),
-      description: getShiftPeriod(dayShift),
-    })),
+    ...detail.shifts.map(getShiftOption),
     ...(offersNoShift ? [{ value: NO_SHIFT, label: t('shifts.none') }] : []),
   ];
 

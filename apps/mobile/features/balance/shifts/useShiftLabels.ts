@@ -1,4 +1,5 @@
 import type { Shift } from '@forecount/domain';
+import type { Option } from '@forecount/ui';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/formatting/useFormatters';
@@ -6,9 +7,13 @@ import { useUserName } from '@/workspace/useUserName';
 
 import { useWizard } from '../hooks/useWizard';
 
+/** The option value that stands for a null shift id. */
+export const NO_SHIFT = 'none';
+
 interface ShiftLabels {
   getShiftName: (shift: Shift) => string;
   getShiftPeriod: (shift: Shift) => string;
+  getShiftOption: (shift: Shift) => Option<string>;
 }
 
 export function useShiftLabels(): ShiftLabels {
@@ -17,19 +22,28 @@ export function useShiftLabels(): ShiftLabels {
   const getUserName = useUserName();
   const { shifts, station } = useWizard().detail;
 
+  function getShiftName(shift: Shift): string {
+    return t('shifts.name', {
+      number: shifts.findIndex(({ id }) => id === shift.id) + 1,
+      name: getUserName(shift.userId),
+    });
+  }
+
+  function getShiftPeriod({ openedAt, handedOverAt }: Shift): string {
+    return handedOverAt === null
+      ? t('shifts.openSince', { time: formatTime(openedAt, station.timezone) })
+      : t('shifts.handedOverAt', {
+          time: formatTime(handedOverAt, station.timezone),
+        });
+  }
+
   return {
-    getShiftName: (shift) =>
-      t('shifts.name', {
-        number: shifts.findIndex(({ id }) => id === shift.id) + 1,
-        name: getUserName(shift.userId),
-      }),
-    getShiftPeriod: ({ openedAt, handedOverAt }) =>
-      handedOverAt === null
-        ? t('shifts.openSince', {
-            time: formatTime(openedAt, station.timezone),
-          })
-        : t('shifts.handedOverAt', {
-            time: formatTime(handedOverAt, station.timezone),
-          }),
+    getShiftName,
+    getShiftPeriod,
+    getShiftOption: (shift) => ({
+      value: shift.id,
+      label: getShiftName(shift),
+      description: getShiftPeriod(shift),
+    }),
   };
 }

@@ -8,12 +8,20 @@ import {
 import { screen, within } from '@testing-library/react-native';
 
 import { TODAY } from '@/test/renderApp';
-import { fillField, pressButton } from '@/test/userActions';
+import { fillField, pressButton, selectOption } from '@/test/userActions';
 
-import { buildSavedSteps, buildShift, renderWizard } from './wizardFixture';
+import {
+  buildSavedSteps,
+  buildShift,
+  getWizardPath,
+  renderWizard,
+} from './wizardFixture';
 
 const ATTENDANT_SHIFT_ID = createId();
 const CASHIER_SHIFT_ID = createId();
+const QUESTION = 'Whose pumps are these payments for?';
+const MISSING_CHOICE = 'Shift 2 has fuel payments but no readings';
+const UNREAD_METER = '1 meter was not read';
 
 /** 800 L at 10.00. */
 const READING = buildReading(TODAY, '800', {
@@ -34,11 +42,17 @@ function buildCardTotal(amount: number) {
   );
 }
 
+type ShiftOptions = Parameters<typeof renderWizard>[0] & {
+  /** The cashier's stored choice. */
+  meterShiftId?: string | null;
+};
+
 /** The manager is the pump attendant and the clerk is the cashier. Both shifts are open. */
 function renderShifts({
   edits = [],
+  meterShiftId = ATTENDANT_SHIFT_ID,
   ...options
-}: NonNullable<Parameters<typeof renderWizard>[0]>) {
+}: ShiftOptions) {
   return renderWizard({
     ...options,
     station: { enabledFeatures: ['shifts'] },
@@ -49,28 +63,31 @@ function renderShifts({
       ]);
       jest.advanceTimersByTime(60_000);
       await app.pushEdits([
-        buildShift(app.users.clerk.id, null, CASHIER_SHIFT_ID),
+        buildShift(app.users.clerk.id, null, CASHIER_SHIFT_ID, meterShiftId),
         ...edits,
       ]);
     },
   });
 }
 
-it('lets the cashier hand over card totals before the meters are read', async () => {
-  const app = await renderShifts({ login: 'clerk' });
-  await fillField('Card', '3000');
+it.each([null, ATTENDANT_SHIFT_ID])(
+  'lets the cashier hand over before the meters are read (choice %#)',
+  async (meterShiftId) => {
+    const app = await renderShifts({ login: 'clerk', meterShiftId });
+    await fillField('Card', '3000');
 
-  await pressButton('Hand over');
-  await app.waitUntilIdle();
-  await fillField('Cash handed in', '0');
-  expect(screen.getByTestId('cash-difference')).toHaveTextContent(/Matches/);
-  await pressButton('Hand over');
-  await app.waitUntilIdle();
+    await pressButton('Hand over');
+    await app.waitUntilIdle();
+    await fillField('Cash handed in', '0');
+    expect(screen.getByTestId('cash-difference')).toHaveTextContent(/Matches/);
+    await pressButton('Hand over');
+    await app.waitUntilIdle();
 
-  expect(app.listServerRecords('shift')).toContainEqual(
-    expect.objectContaining({ id: CASHIER_SHIFT_ID, cashCounted: 0 }),
-  );
-});
+    expect(app.listServerRecords('shift')).toContainEqual(
+      expect.objectContaining({ id: CASHIER_SHIFT_ID, cashCounted: 0 }),
+    );
+  },
+);
 
 it('deducts the cashier’s card total while the attendant types the readings', async () => {
   await renderShifts({ login: 'manager', edits: [buildCardTotal(300_000)] });
@@ -129,7 +146,7 @@ it('does not report unread meters for the cashier’s shift', async () => {
 
   await screen.findByLabelText('Cash declared');
 
-  expect(screen.queryByText('1 meter was not read')).not.toBeOnTheScreen();
+  expect(screen.queryByText(UNREAD_METER)).not.toBeOnTheScreen();
 });
 
 it('blocks the close while the card total exceeds the fuel sold', async () => {
@@ -141,4 +158,107 @@ it('blocks the close while the card total exceeds the fuel sold', async () => {
   expect(
     await screen.findByText('Fuel payments are more than the fuel sold'),
   ).toBeOnTheScreen();
+});
+
+it('expects the last readings from the last attendant, not from the chosen one', async () => {
+  const app = await renderShifts({
+    step: 'review',
+    edits: [READING, buildCardTotal(300_000)],
+  });
+
+  jest.advanceTimersByTime(60_000);
+  await app.pushEdits([buildShift(app.users.owner.id, 0)]);
+  jest.advanceTimersByTime(60_000);
+  await app.pushEdits([
+    buildShift(app.users.clerk.id, 0, createId(), ATTENDANT_SHIFT_ID),
+  ]);
+  await app.waitForSync();
+
+  expect(await screen.findByText(UNREAD_METER)).toBeOnTheScreen();
+});
+
+it('blocks the close while the chosen shift has no readings', async () => {
+  await renderShifts({ step: 'review', edits: [buildCardTotal(300_000)] });
+
+  expect(await screen.findByText(MISSING_CHOICE)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Close balance' })).toBeDisabled();
+});
+
+it('does not ask a shift that has typed readings', async () => {
+  await renderShifts({ login: 'manager' });
+  await fillField('Card', '3000');
+  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+
+  await fillField('Reading, Pump 1', '800');
+
+  expect(screen.queryByText(QUESTION)).not.toBeOnTheScreen();
+});
+
+describe('a shift with payments, no readings and no choice', () => {
+  function renderWithoutChoice(options: ShiftOptions) {
+    return renderShifts({
+      meterShiftId: null,
+      edits: [READING, buildCardTotal(300_000)],
+      ...options,
+    });
+  }
+
+  it('keeps the choice that it makes through the handover', async () => {
+    const app = await renderWithoutChoice({ login: 'clerk' });
+
+    await selectOption(QUESTION, /^Shift 1/);
+    await app.waitUntilIdle();
+    await pressButton('Hand over');
+    await app.waitUntilIdle();
+    await fillField('Cash handed in', '0');
+    await pressButton('Hand over');
+    await app.waitUntilIdle();
+
+    expect(app.listServerRecords('shift')).toContainEqual(
+      expect.objectContaining({
+        meterShiftId: ATTENDANT_SHIFT_ID,
+        cashCounted: 0,
+      }),
+    );
+  });
+
+  it('is warned of the unread meters at the handover', async () => {
+    await renderWithoutChoice({ login: 'clerk' });
+
+    await pressButton('Hand over');
+
+    expect(await screen.findByText(UNREAD_METER)).toBeOnTheScreen();
+  });
+
+  it('blocks the close', async () => {
+    await renderWithoutChoice({ step: 'review' });
+
+    expect(await screen.findByText(MISSING_CHOICE)).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Close balance' }),
+    ).toBeDisabled();
+  });
+
+  it('gets its choice from the manager through the notice', async () => {
+    const app = await renderWithoutChoice({ login: 'manager', step: 'review' });
+
+    await pressButton('Go to Sales');
+    await selectOption(QUESTION, /^Shift 1/);
+    await app.waitUntilIdle();
+    await app.restart(getWizardPath('review'));
+
+    expect(
+      await screen.findByRole('button', { name: 'Close balance' }),
+    ).toBeEnabled();
+  });
+
+  it('only warns when readings outside any shift cover the payments', async () => {
+    await renderWithoutChoice({
+      step: 'review',
+      edits: [buildReading(TODAY, '800'), buildCardTotal(300_000)],
+    });
+
+    expect(await screen.findByText(MISSING_CHOICE)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Close balance' })).toBeEnabled();
+  });
 });

@@ -103,10 +103,17 @@ export function buildShift(
   userId: string,
   cashCounted: number | null,
   id?: string,
+  meterShiftId: string | null = null,
 ): RecordEdit {
   return buildUpsert(
     'shift',
-    { balanceId: getBalanceId(TODAY), userId, cashCounted, currency: 'MAD' },
+    {
+      balanceId: getBalanceId(TODAY),
+      userId,
+      cashCounted,
+      meterShiftId,
+      currency: 'MAD',
+    },
     id,
   );
 }

@@ -48,6 +48,13 @@ const formatText = defineFormatter(z.string(), (text) => text);
 const formatName = defineFormatter(z.string(), (id, { entry }) =>
   entry.namesById.get(id),
 );
+const formatShift = defineFormatter(
+  z.string(),
+  (shiftId, { entry, getUserName }) => {
+    const userId = entry.userIdsByShiftId.get(shiftId);
+    return userId && getUserName(userId);
+  },
+);
 const formatDate = defineFormatter(dateSchema, (date, { formatters }) =>
   formatters.formatDate(date),
 );
@@ -165,10 +172,8 @@ export const FIELD_FORMATTERS = {
         .map((feature) => t(`common:stationFeatures.${feature}`))
         .join(', '),
   ),
-  shiftId: defineFormatter(z.string(), (shiftId, { entry, getUserName }) => {
-    const userId = entry.userIdsByShiftId.get(shiftId);
-    return userId && getUserName(userId);
-  }),
+  shiftId: formatShift,
+  meterShiftId: formatShift,
   paidFromDrawer: formatBoolean,
   reference: formatText,
   note: formatText,

@@ -22,6 +22,10 @@ export const handleShiftOp = createRecordHandler({
   buildFields: ({ currency: _currency, ...fields }, context, storedRecord) => ({
     ...fields,
     ...resolveLineParents(fields, context),
+    meterShiftId:
+      fields.meterShiftId === undefined
+        ? (storedRecord?.meterShiftId ?? null)
+        : fields.meterShiftId,
     openedAt: storedRecord?.openedAt ?? context.opTime,
     handedOverAt:
       fields.cashCounted === null

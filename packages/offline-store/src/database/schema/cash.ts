@@ -46,6 +46,7 @@ export const shifts = sqliteTable(
     ...balanceLineColumns,
     userId: text().notNull(),
     cashCounted: integer(),
+    meterShiftId: text(),
     openedAt: text().notNull(),
     handedOverAt: text(),
   },

@@ -12,6 +12,9 @@ export class ShiftEntity extends BalanceLineEntity implements Shift {
   @Column('bigint', { nullable: true })
   cashCounted: number | null;
 
+  @Column('uuid', { nullable: true })
+  meterShiftId: string | null;
+
   @InstantColumn()
   openedAt: string;
 

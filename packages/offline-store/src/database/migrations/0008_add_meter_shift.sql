@@ -1,0 +1,1 @@
+ALTER TABLE `shifts` ADD `meter_shift_id` text;
