@@ -29,6 +29,7 @@ import { calculateFuelTotals, type SalesModel } from '../sales/salesModel';
 import { MeterShiftSelect } from '../shifts/MeterShiftSelect';
 import {
   createCustomerRowId,
+  isStaleTotal,
   parsePaymentRow,
   type PaymentRow,
 } from './paymentRows';
@@ -108,9 +109,17 @@ function PaymentInput({
   children,
 }: PaymentRowProps): ReactNode {
   const styles = useStyles();
-  const { updateRow } = useDraft();
+  const { updateRow, resetRow } = useDraft();
   const entry = useDraftEntry(row.id);
   const showsErrors = useShowsErrors();
+  const isStale = isStaleTotal(row, entry);
+
+  function changeAmount(amount: string): void {
+    if (isStale) {
+      resetRow(row.id);
+    }
+    updateRow(row, { amount });
+  }
 
   return (
     <Row gap="sm">
@@ -126,11 +135,11 @@ function PaymentInput({
           disabled={row.isReadOnly}
           value={getRowValues(row, entry).amount}
           error={
-            showsErrors
+            showsErrors || isStale
               ? parsePaymentRow(row, entry, model.context).error
               : undefined
           }
-          onChange={(amount) => updateRow(row, { amount })}
+          onChange={changeAmount}
         />
       </Column>
     </Row>

@@ -34,6 +34,8 @@ export interface PaymentRow extends DraftRow<PaymentValues> {
   paymentMethod: FuelPayment['paymentMethod'];
   isMethodTotal: boolean;
   isReadOnly: boolean;
+  /** True for a credit total without a record, in a shift that has customers' credit. */
+  isPossiblyAssigned: boolean;
 }
 
 export interface ParsedPayment extends CreditFields {
@@ -55,6 +57,9 @@ export function buildPaymentRows(
   const payments = detail.fuelPayments.filter(
     (payment) => payment.shiftId === shiftId,
   );
+  const hasCustomerCredit = payments.some(
+    ({ customerId }) => customerId !== null,
+  );
 
   function buildRow(
     id: string,
@@ -64,21 +69,29 @@ export function buildPaymentRows(
     const record = payments.find((payment) => payment.id === recordId);
     const isMethodTotal = id === recordId;
     const canEdit = isMethodTotal || !record || canEditEntry(member, record);
+    const paymentMethod = record?.paymentMethod ?? defaultMethod;
+    const isCredit = paymentMethod === 'credit';
+    const creditValues = {
+      customerId: record?.customerId ?? '',
+      reference: record?.reference ?? '',
+    };
     return {
       id,
       recordId,
       record,
       isMethodTotal,
       isReadOnly: isShiftReadOnly || !canEdit,
-      paymentMethod: record?.paymentMethod ?? defaultMethod,
+      isPossiblyAssigned:
+        isMethodTotal && isCredit && !record && hasCustomerCredit,
+      paymentMethod,
       keepsBlankEntry: !isMethodTotal && !record,
+      liveValues: record && isCredit ? creditValues : undefined,
       defaultValues: {
         amount: inputContext.formatters.formatCurrencyInput(
           record?.amount,
           station.currency,
         ),
-        customerId: record?.customerId ?? '',
-        reference: record?.reference ?? '',
+        ...creditValues,
       },
     };
   }
@@ -120,6 +133,19 @@ export function listOtherShiftPayments({
   );
 }
 
+/**
+ * Returns true when entry edits a credit total that has since moved to a
+ * customer's record. Saving it would count that credit twice.
+ */
+export function isStaleTotal(
+  row: PaymentRow,
+  entry: DraftEntry | undefined,
+): boolean {
+  return (
+    row.isPossiblyAssigned && Boolean(entry?.baseOpId && entry.values.amount)
+  );
+}
+
 export function parsePaymentRow(
   row: PaymentRow,
   entry: DraftEntry | undefined,
@@ -127,7 +153,9 @@ export function parsePaymentRow(
 ): ParsedPayment {
   const { paymentMethod } = row;
   const values = getRowValues(row, entry);
-  const { value, error } = context.parseAmount(values.amount);
+  const { value, error } = isStaleTotal(row, entry)
+    ? { value: null, error: context.t('credit.staleTotal') }
+    : context.parseAmount(values.amount);
   return {
     ...parseCreditValues(values, paymentMethod),
     paymentMethod,
