@@ -13,16 +13,26 @@ export function isShiftOpen(shift: Pick<Shift, 'cashCounted'>): boolean {
   return shift.cashCounted === null;
 }
 
-/** Returns the member's latest shift; for a manager without an open one, the day's latest. */
+/**
+ * Returns the member's open shift, else their latest; for a manager, the day's
+ * latest. Two offline devices can each open one, so a shift in use comes first.
+ */
 export function findDefaultShift(
-  shifts: readonly Shift[],
+  detail: BalanceDetail,
   member: Member,
 ): Shift | undefined {
+  const { shifts } = detail;
   const ownShifts = shifts.filter((shift) => shift.userId === member.userId);
+  const openShifts = ownShifts.filter(isShiftOpen);
   const candidates = hasPermission(member, 'edit_all_entries')
     ? shifts
     : ownShifts;
-  return ownShifts.find(isShiftOpen) ?? candidates.at(-1);
+  return (
+    openShifts.find(({ id }) => hasShiftSales(detail, id)) ??
+    openShifts.find(({ id }) => hasShiftEntries(detail, id)) ??
+    openShifts[0] ??
+    candidates.at(-1)
+  );
 }
 
 export function canOpenShift(

@@ -32,7 +32,7 @@ export function useShiftSelection(detail: BalanceDetail): ShiftSelection {
   const member = useMember();
   // Decided once, so a shift that syncs in never replaces the form that is being typed in.
   const [selection, setSelection] = useState(() => {
-    const shiftId = findDefaultShift(detail.shifts, member)?.id ?? null;
+    const shiftId = findDefaultShift(detail, member)?.id ?? null;
     const isDayWithoutShifts =
       detail.shifts.length === 0 && hasShiftSales(detail, null);
     return {

@@ -1,4 +1,4 @@
-import { buildDraft } from '@forecount/domain/test/stationFixture';
+import { buildDraft, buildSale } from '@forecount/domain/test/stationFixture';
 import { screen } from '@testing-library/react-native';
 
 import { TODAY } from '@/test/renderApp';
@@ -62,4 +62,21 @@ it('is not offered to a clerk', async () => {
   await screen.findByText('Open my shift');
 
   expect(screen.queryByText(OPEN_FOR_MEMBER)).not.toBeOnTheScreen();
+});
+
+it('shows a clerk with two open shifts the one that has entries', async () => {
+  await renderShiftStation({
+    login: 'clerk',
+    beforeLaunch: async (app) => {
+      const usedShift = buildShift(app.users.clerk.id, null);
+      await app.pushEdits([buildShift(app.users.clerk.id, null)]);
+      jest.advanceTimersByTime(60_000);
+      await app.pushEdits([
+        usedShift,
+        buildSale(TODAY, { shiftId: usedShift.recordId }),
+      ]);
+    },
+  });
+
+  expect(await screen.findByText(/^Shift 2/)).toBeOnTheScreen();
 });
