@@ -5,7 +5,12 @@ import {
   buildUpsert,
   getBalanceId,
 } from '@forecount/domain/test/stationFixture';
-import { screen, within } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 import { TODAY } from '@/test/renderApp';
 import { fillField, pressButton, selectOption } from '@/test/userActions';
@@ -261,4 +266,22 @@ describe('a shift with payments, no readings and no choice', () => {
     expect(await screen.findByText(MISSING_CHOICE)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Close balance' })).toBeEnabled();
   });
+});
+
+it('returns from the handover warning to the question', async () => {
+  await renderShifts({
+    login: 'clerk',
+    meterShiftId: null,
+    edits: [READING, buildCardTotal(300_000)],
+  });
+  await pressButton('Hand over');
+
+  const [action] = await screen.findAllByRole('button', {
+    name: 'Go to Sales',
+  });
+  await fireEvent.press(action!);
+
+  await waitFor(() =>
+    expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen(),
+  );
 });
