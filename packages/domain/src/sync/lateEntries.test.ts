@@ -186,3 +186,17 @@ it('keeps a late entry open when an earlier edit of its record is applied', asyn
     { resolvedAt: null },
   ]);
 });
+
+it("keeps a late entry open when its author's earlier edit is late for another day", async () => {
+  const fixture = await StationFixture.create();
+  await fixture.closeDay(MONDAY);
+  await fixture.closeDay(TUESDAY);
+  const expense = buildExpense(MONDAY);
+  await fixture.pushEdits([buildExpense(TUESDAY, {}, expense.recordId)]);
+
+  await fixture.pushEdits([expense], { createdAt: '2027-01-09T11:00:00.000Z' });
+
+  expect(fixture.listEvents('late_entry')).toMatchObject([
+    { date: TUESDAY, resolvedAt: null },
+  ]);
+});

@@ -68,13 +68,13 @@ export function storeLateEntry(
     return;
   }
   const openEvent = findOpenLateEntry(context);
-  if (
-    openEvent?.createdBy === member.userId &&
-    openEvent.balanceId === scope.balanceId
-  ) {
+  if (openEvent?.createdBy === member.userId) {
     const isNewer =
       op.baseOpId === openEvent.lastOpId || opTime >= openEvent.occurredAt;
-    if (isNewer) {
+    if (!isNewer) {
+      return;
+    }
+    if (openEvent.balanceId === scope.balanceId) {
       records.updateFields('balanceEvent', openEvent.id, {
         ...scope,
         lateEntry,
@@ -82,8 +82,8 @@ export function storeLateEntry(
         updatedAt: opTime,
         lastOpId: op.id,
       });
+      return;
     }
-    return;
   }
   // The replaced event stays in the log with its author's values.
   if (openEvent) {
