@@ -21,8 +21,9 @@ export function TextField(props: FieldProps<TextInputProps>): ReactNode {
 }
 
 export function NumberField(props: FieldProps<NumberInputProps>): ReactNode {
-  const binding = useFieldBinding<string, TextInputInstance>(props);
-  return <NumberInput {...props} {...binding} />;
+  // A field that appears after its form has opened has no default value.
+  const binding = useFieldBinding<string | undefined, TextInputInstance>(props);
+  return <NumberInput {...props} {...binding} value={binding.value ?? ''} />;
 }
 
 export function SelectField(props: SelectBaseProps<string>): ReactNode {
